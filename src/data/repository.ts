@@ -1,0 +1,26 @@
+// The app's repository, on expo-sqlite.
+import { randomUUID } from 'expo-crypto'
+import { openDatabaseAsync } from 'expo-sqlite'
+import { createRepository } from './create-repository'
+import { queryClient } from './query-client'
+import type { SqlConnection } from './sql'
+import { removeStoredFiles } from './stored-files'
+
+async function connect(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync('presentations.db')
+  return {
+    exec: (sql) => database.execAsync(sql),
+    all: (sql, params = []) => database.getAllAsync(sql, [...params]),
+  }
+}
+
+export const repository = createRepository({
+  connect,
+  newId: randomUUID,
+  onCommit(changes, unusedFiles) {
+    for (const queryKey of new Map(changes.map((key) => [key.join(), key])).values()) {
+      void queryClient.invalidateQueries({ queryKey })
+    }
+    void removeStoredFiles(unusedFiles)
+  },
+})

@@ -1,0 +1,41 @@
+// Reads of presentations and slides. They refresh by themselves after any write to the repository.
+import { useIsFocused } from '@react-navigation/native'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { repository } from '@/data/repository'
+import type { Presentation, PresentationSummary, Slide } from '@/types/deck'
+
+let batch: { ids: string[]; slides: Promise<Slide[]> } | null = null
+
+/** The rows of a list ask in the same tick, and share one query. */
+async function readSlide(id: string): Promise<Slide | null> {
+  if (!batch) {
+    const ids: string[] = []
+    const slides = Promise.resolve().then(() => {
+      batch = null
+      return repository.slides.getMany(ids)
+    })
+    batch = { ids, slides }
+  }
+  batch.ids.push(id)
+  return (await batch.slides).find((slide) => slide.id === id) ?? null
+}
+
+export function useLibrary(): UseQueryResult<PresentationSummary[]> {
+  return useQuery({
+    queryKey: ['library'],
+    queryFn: () => repository.presentations.list(),
+    subscribed: useIsFocused(),
+  })
+}
+
+export function usePresentation(id: string): UseQueryResult<Presentation | null> {
+  return useQuery({
+    queryKey: ['presentation', id],
+    queryFn: () => repository.presentations.get(id),
+    subscribed: useIsFocused(),
+  })
+}
+
+export function useSlide(id: string): UseQueryResult<Slide | null> {
+  return useQuery({ queryKey: ['slide', id], queryFn: () => readSlide(id) })
+}

@@ -1,0 +1,34 @@
+// Which still picture stands for a slide.
+import type { NotesSide, Slide } from '@/types/deck'
+import type { Rect, Size } from '@/types/geometry'
+import type { PictureSource } from '@/types/picture'
+
+const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 }
+const LEFT: Rect = { x: 0, y: 0, w: 0.5, h: 1 }
+const RIGHT: Rect = { x: 0.5, y: 0, w: 0.5, h: 1 }
+
+/** The part of a PDF page that the audience sees. */
+export const SLIDE_PART: Record<NotesSide, Rect> = { none: WHOLE, left: RIGHT, right: LEFT }
+
+/** A web slide has no size of its own; its snapshot is drawn to fit. */
+const SNAPSHOT_SIZE: Size = { width: 1280, height: 720 }
+
+function pagePart(slide: Slide, part: Rect): PictureSource | null {
+  if (!slide.size || slide.pageNumber === null) return null
+  const size = { width: slide.size.width * part.w, height: slide.size.height * part.h }
+  return { kind: 'pdfPage', file: slide.sourceRef, pageNumber: slide.pageNumber, size, part }
+}
+
+/** The picture itself, a video's first frame or a page's snapshot. Null when there is none yet. */
+export function slidePicture(slide: Slide): PictureSource | null {
+  if (slide.pdf) return pagePart(slide, SLIDE_PART[slide.pdf.notesSide])
+  const file = slide.type === 'web' || slide.type === 'video' ? slide.stillRef : slide.sourceRef
+  if (!file) return null
+  return { kind: 'image', file, thumbFile: slide.thumbRef, size: slide.size ?? SNAPSHOT_SIZE }
+}
+
+/** The notes half of a double-wide page, which is for the phone alone. */
+export function notesPicture(slide: Slide): PictureSource | null {
+  if (!slide.pdf || slide.pdf.notesSide === 'none') return null
+  return pagePart(slide, slide.pdf.notesSide === 'left' ? LEFT : RIGHT)
+}

@@ -1,0 +1,69 @@
+// App storage on the desktop.
+import { folderHandle, readBlob, splitPath, writeBlob } from './opfs'
+import type { FileStore, PickedFile } from './types'
+
+/** These addresses point at the disk, so keeping them costs no memory to speak of. */
+const addresses = new Map<string, string>()
+
+function forgetAddress(path: string): void {
+  const address = addresses.get(path)
+  if (address) URL.revokeObjectURL(address)
+  addresses.delete(path)
+}
+
+async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
+  try {
+    return await work
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'NotFoundError') return null
+    throw error
+  }
+}
+
+const blobOf = async (source: PickedFile): Promise<Blob> =>
+  source.blob ?? (await fetch(source.uri)).blob()
+
+export const files: FileStore = {
+  copyIn: async (source, path) => writeBlob(path, await blobOf(source)),
+
+  async write(path, bytes) {
+    await writeBlob(path, new Blob([bytes as Uint8Array<ArrayBuffer>]))
+    forgetAddress(path)
+  },
+
+  async read(path, range) {
+    const file = await readBlob(path)
+    const part = range ? file.slice(range.offset, range.offset + range.length) : file
+    return new Uint8Array(await part.arrayBuffer())
+  },
+
+  readPickedText: async (source) => (await blobOf(source)).text(),
+
+  async size(path) {
+    const size = (await unlessMissing(readBlob(path)))?.size || null
+    if (size === null) forgetAddress(path)
+    return size
+  },
+
+  async uri(path) {
+    const file = addresses.has(path) ? null : await readBlob(path)
+    if (file && !addresses.has(path)) addresses.set(path, URL.createObjectURL(file))
+    return addresses.get(path)!
+  },
+
+  async list(path) {
+    const folder = await unlessMissing(folderHandle(path))
+    return folder ? Array.fromAsync(folder.keys()) : []
+  },
+
+  async remove(path) {
+    const [parent, name] = splitPath(path)
+    await unlessMissing(
+      folderHandle(parent).then((folder) => folder.removeEntry(name, { recursive: true })),
+    )
+    forgetAddress(path)
+    if (path.startsWith('cache')) {
+      for (const known of addresses.keys()) if (known.startsWith(`${path}/`)) forgetAddress(known)
+    }
+  },
+}

@@ -1,0 +1,32 @@
+// Paths in the browser's private file system, for the app and its workers.
+export async function folderHandle(
+  path: string,
+  create = false,
+): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory()
+  for (const name of path.split('/').filter(Boolean)) {
+    folder = await folder.getDirectoryHandle(name, { create })
+  }
+  return folder
+}
+
+export function splitPath(path: string): [folder: string, name: string] {
+  const cut = path.lastIndexOf('/') + 1
+  return [path.slice(0, cut), path.slice(cut)]
+}
+
+export async function fileHandle(path: string, create = false): Promise<FileSystemFileHandle> {
+  const [folder, name] = splitPath(path)
+  return (await folderHandle(folder, create)).getFileHandle(name, { create })
+}
+
+export async function readBlob(path: string): Promise<File> {
+  return (await fileHandle(path)).getFile()
+}
+
+/** The content appears at once when the write ends; until then a new file is empty. */
+export async function writeBlob(path: string, blob: Blob): Promise<void> {
+  const writable = await (await fileHandle(path, true)).createWritable()
+  await writable.write(blob)
+  await writable.close()
+}
