@@ -1,0 +1,3 @@
+import { ensureBuilt } from './build'
+
+console.log(ensureBuilt())

@@ -1,0 +1,26 @@
+// The extension's manifest. The extension's own page is the app.
+import { createHash } from 'node:crypto'
+import { version } from '../package.json'
+
+/** A public key fixes the extension's id, and so keeps its stored decks when its folder moves. */
+const KEY =
+  'MIIBIjANBgkqhkiG9w0BAQEFAAOCAQ8AMIIBCgKCAQEA7xt9der4LrQjS/bY9hB5MEl/XatjgKh05F+9JE28ijDr+IT7slfdmIpg1tYFX4+lHKpsFlBYS0Jhn+8K2JM3sAztpviyRpU1PvOxvKAcvrLtDneP2SCePEPHIapECvYujOlOmLjaau16ZDPmB6pzEHt0tBBZZIm9nE83WVs4chaQiTS68tlD8/rJ9o91qiCft++HVUFIhkI3cKgXzGnu2z4TMs+38iyqwtUXjDVeKVzNSawTi+Ks9Cya7+QGo884ASDguNb4rpOBKPCYXrHcnIUTFxh4e/2+Ns8p41VQjE1Hd0MO5UG8dVYKnpvjPDDvROi3eyGCwxRRks2LNGCGFwIDAQAB'
+
+export const EXTENSION_ID = createHash('sha256')
+  .update(Buffer.from(KEY, 'base64'))
+  .digest('hex')
+  .slice(0, 32)
+  .replace(/./g, (digit) => String.fromCharCode(97 + parseInt(digit, 16)))
+
+export const APP_URL = `chrome-extension://${EXTENSION_ID}/index.html`
+
+export const manifest: chrome.runtime.ManifestV3 = {
+  manifest_version: 3,
+  name: 'Web Presentation',
+  version,
+  key: KEY,
+  permissions: ['unlimitedStorage'],
+  content_security_policy: {
+    extension_pages: "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'",
+  },
+}

@@ -1,0 +1,61 @@
+// Starts the real build in a headless browser, for the browser tests and the benchmarks.
+import fs from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import { chromium, type BrowserContext, type Page } from '@playwright/test'
+import { findBrowser } from '../../desktop/browser'
+import { ensureBuilt } from '../../desktop/build'
+import { APP_URL } from '../../desktop/manifest'
+
+export const PHONE = { width: 390, height: 844 }
+
+export interface LaunchOptions {
+  viewport?: { width: number; height: number }
+  touch?: boolean
+  /** A folder to keep. Without it the profile is fresh, and removed on close. */
+  profile?: string
+}
+
+export interface RunningApp {
+  context: BrowserContext
+  /** The app's own window. */
+  phone: Page
+  /** Uncaught errors in that window. */
+  errors: Error[]
+  close(): Promise<void>
+}
+
+export async function launchApp({
+  viewport = PHONE,
+  touch,
+  profile,
+}: LaunchOptions = {}): Promise<RunningApp> {
+  const extension = ensureBuilt()
+  const folder = profile ?? fs.mkdtempSync(path.join(os.tmpdir(), 'web-presentation-'))
+  const context = await chromium.launchPersistentContext(folder, {
+    executablePath: findBrowser(),
+    viewport,
+    hasTouch: touch,
+    ignoreDefaultArgs: ['--disable-extensions'],
+    args: [
+      `--load-extension=${extension}`,
+      '--autoplay-policy=no-user-gesture-required',
+      '--disable-quic',
+      '--disable-sync',
+      '--host-resolver-rules=MAP localhost 127.0.0.1, MAP *.localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
+  })
+  const phone = context.pages()[0] ?? (await context.newPage())
+  const errors: Error[] = []
+  phone.on('pageerror', (error) => errors.push(error))
+  await phone.goto(APP_URL)
+  return {
+    context,
+    phone,
+    errors,
+    async close() {
+      await context.close()
+      if (!profile) fs.rmSync(folder, { recursive: true, force: true, maxRetries: 5 })
+    },
+  }
+}

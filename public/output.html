@@ -1,0 +1,8 @@
+<!doctype html>
+<html lang="en" style="background: #000">
+  <head>
+    <meta charset="utf-8" />
+    <title>Output</title>
+  </head>
+  <body style="margin: 0; overflow: hidden"></body>
+</html>

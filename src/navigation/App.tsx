@@ -1,0 +1,29 @@
+// The providers around the routes.
+import { NavigationContainer } from '@react-navigation/native'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useFonts } from 'expo-font'
+import type { ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { queryClient } from '@/data/query-client'
+import { fontFiles } from '@/tokens/fonts'
+import { Routes } from './Routes'
+
+export function App(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(fontFiles)
+  if (!fontsLoaded && !fontError) return null
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <NavigationContainer>
+              <Routes />
+            </NavigationContainer>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,23 @@
+// Short messages at the edge of the phone's screen. They never reach the output.
+import { create } from 'zustand'
+import { describeError } from '@/lib/errors'
+
+export interface Toast {
+  text: string
+  tone: 'info' | 'error'
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
+
+export function showToast(text: string, tone: Toast['tone'] = 'info'): void {
+  useToast.setState({ toast: { text, tone } })
+}
+
+export function dismissToast(): void {
+  useToast.setState({ toast: null })
+}
+
+/** For `.catch`: says what failed, as in "Your notes were not saved", and why. */
+export function reportFailure(what: string): (error: unknown) => void {
+  return (error) => showToast(`${what}. ${describeError(error)}`, 'error')
+}
