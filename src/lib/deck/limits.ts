@@ -5,3 +5,6 @@ export const LIMITS = {
   presetNameLength: 40,
   documentPages: 300,
 } as const
+
+/** The longer side, in pixels, of a stored thumbnail. */
+export const THUMBNAIL_SIDE = 480

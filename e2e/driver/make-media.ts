@@ -1,0 +1,31 @@
+// Images and videos of plain colours, made on the spot. Videos need ffmpeg.
+import { execFileSync } from 'node:child_process'
+import fs from 'node:fs'
+import { PNG } from 'pngjs'
+
+export type Colour = readonly [red: number, green: number, blue: number]
+
+/** Writes a PNG whose colour at each point, given in fractions, is `colourAt`. Returns `file`. */
+export function makeImage(
+  file: string,
+  colourAt: Colour | ((x: number, y: number) => Colour),
+  { width = 640, height = 360 } = {},
+): string {
+  const png = new PNG({ width, height })
+  for (let i = 0; i < width * height; i++) {
+    const [x, y] = [(i % width) / width, Math.floor(i / width) / height]
+    png.data.set([...(typeof colourAt === 'function' ? colourAt(x, y) : colourAt), 255], i * 4)
+  }
+  fs.writeFileSync(file, PNG.sync.write(png))
+  return file
+}
+
+/** Writes a 16:9 WebM with a tone, which shows each colour for a second. Returns `file`. */
+export function makeVideo(file: string, colours: readonly Colour[]): string {
+  const [width, height] = [160, 90]
+  const frames = colours.map((colour) => Buffer.alloc(width * height * 3, Buffer.from(colour)))
+  const options = `-v error -y -f rawvideo -pix_fmt rgb24 -s ${width}x${height} -r 1 -i -
+    -f lavfi -i sine=duration=${colours.length} -vf fps=10 -g 5 -c:v libvpx -c:a libopus`
+  execFileSync('ffmpeg', [...options.split(/\s+/), file], { input: Buffer.concat(frames) })
+  return file
+}

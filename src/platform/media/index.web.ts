@@ -1,0 +1,63 @@
+// Pictures on the desktop.
+import { files } from '@/platform/files'
+import { readBlob, writeBlob } from '@/platform/files/opfs'
+import type { Size } from '@/types/geometry'
+import { pixelBox } from './pixel-box'
+import { JPEG_QUALITY, type Media, type PictureCopy } from './types'
+
+/** Chromium decodes a whole picture before it scales it: this many pixels take about 1 GB. */
+const MAX_PIXELS = 256_000_000
+
+async function save(source: ImageBitmapSource, natural: Size, copy: PictureCopy): Promise<Size> {
+  const scale = Math.min(1, copy.maxSide / Math.max(natural.width, natural.height))
+  const bitmap = await createImageBitmap(source, {
+    resizeWidth: Math.max(1, Math.round(natural.width * scale)),
+    resizeHeight: Math.max(1, Math.round(natural.height * scale)),
+    resizeQuality: 'high',
+  })
+  const { x, y, width, height } = pixelBox(bitmap, copy.region)
+  const canvas = new OffscreenCanvas(width, height)
+  canvas.getContext('2d')?.drawImage(bitmap, -x, -y)
+  bitmap.close()
+  const type = copy.target.endsWith('.png') ? 'image/png' : 'image/jpeg'
+  await writeBlob(copy.target, await canvas.convertToBlob({ type, quality: JPEG_QUALITY }))
+  return { width, height }
+}
+
+async function load(
+  element: HTMLImageElement | HTMLVideoElement,
+  event: string,
+  file: string,
+): Promise<void> {
+  element.src = await files.uri(file)
+  return new Promise((resolve, reject) => {
+    element.addEventListener(event, () => resolve())
+    element.addEventListener('error', () => reject(new Error('The file did not load')))
+  })
+}
+
+export const media: Media = {
+  async copyImage(file, copy) {
+    // Loading reads the size, upright, and decodes nothing.
+    const image = new Image()
+    await load(image, 'load', file)
+    const size = { width: image.naturalWidth, height: image.naturalHeight }
+    if (size.width * size.height > MAX_PIXELS) throw new Error('The picture is too large')
+    return save(await readBlob(file), size, copy)
+  },
+
+  async copyFirstFrame(file, copy) {
+    const video = document.createElement('video')
+    video.muted = true
+    video.preload = 'auto'
+    try {
+      await load(video, 'loadeddata', file)
+      // With a codec that Chromium lacks, the sound still loads.
+      if (video.videoWidth === 0) throw new Error('The video has no picture')
+      return await save(video, { width: video.videoWidth, height: video.videoHeight }, copy)
+    } finally {
+      video.removeAttribute('src')
+      video.load()
+    }
+  },
+}
