@@ -3,6 +3,8 @@ export type PointerSignal =
   | { kind: 'move' | 'press'; x: number; y: number }
   /** `steps` is in wheel notches, positive away from the user. */
   | { kind: 'wheel'; steps: number; x: number; y: number }
+  /** The secondary button, on a device where a mouse may be the only way to work the app. */
+  | { kind: 'leave' }
 
 /** Mice and the controllers that pair as mice. Each function returns the one that undoes it. */
 export interface Pointer {

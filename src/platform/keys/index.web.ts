@@ -1,0 +1,68 @@
+// Keys on the desktop, from the app's window and from the pages in it. The output window passes
+// its keys to the app's window.
+import { ALIVE_EVERY_MS } from '@/page-script/input/messages'
+import { takeKey } from '@/page-script/input/take-key'
+import { onFrameMessage, want } from '@/platform/page-input/frames'
+import type { Keys } from './types'
+
+const MISSED_BEATS = 4
+/** A key that a busy page held for longer than this is no longer meant. */
+const STALE_MS = 3000
+
+let keySeen = false
+addEventListener('keydown', () => (keySeen = true), { capture: true, once: true })
+
+/** Keys go to the frame that has the focus, so a frame that stops answering has to lose it. */
+function reclaimFocusFromHungPages(): () => void {
+  let missed = 0
+  const stopListening = onFrameMessage(() => (missed = 0))
+  const timer = setInterval(() => {
+    const focused = document.activeElement
+    const inPage = focused instanceof HTMLIFrameElement && document.hasFocus()
+    missed = inPage ? missed + 1 : 0
+    if (!inPage || missed <= MISSED_BEATS) return
+    focused.blur()
+    window.focus()
+  }, ALIVE_EVERY_MS)
+  return () => {
+    clearInterval(timer)
+    stopListening()
+  }
+}
+
+export const keys: Keys = {
+  capture(claim, listener) {
+    let lastInApp = 0
+
+    function onKey(event: KeyboardEvent): void {
+      if (!takeKey(event, claim)) return
+      lastInApp = Date.now()
+      listener({ key: event.key, repeat: event.repeat })
+    }
+
+    addEventListener('keydown', onKey, true)
+    want({ keys: claim })
+    const stopPages = onFrameMessage((message) => {
+      if (message.kind !== 'key') return
+      // The presenter has pressed again since, so acting on both would skip a slide.
+      const superseded = message.at + ALIVE_EVERY_MS < lastInApp
+      if (superseded || Date.now() - message.at > STALE_MS) return
+      listener({ key: message.key, repeat: message.repeat })
+    })
+    const stopReclaiming = reclaimFocusFromHungPages()
+    return () => {
+      removeEventListener('keydown', onKey, true)
+      want({ keys: null })
+      stopPages()
+      stopReclaiming()
+    }
+  },
+
+  // A browser learns of a keyboard only when one of its keys is pressed.
+  watchConnection(listener) {
+    const found = (): void => listener(true)
+    listener(keySeen)
+    addEventListener('keydown', found, { capture: true, once: true })
+    return () => removeEventListener('keydown', found, true)
+  },
+}
