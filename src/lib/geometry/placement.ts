@@ -1,0 +1,52 @@
+// Where a slide lands in the frame, and the way back for taps. Every view and the export use this.
+import type { FitMode } from '@/types/deck'
+import type { Point, Rect, Size } from '@/types/geometry'
+import type { Zoom } from '@/types/stage'
+import { contains, intersect, nest, relativeTo, WHOLE } from './rect'
+
+export interface Framing {
+  /** The frame's width over its height. */
+  aspect: number
+  fitMode: FitMode
+  crop?: Rect | null
+  zoom?: Zoom | null
+}
+
+export interface SlidePlacement {
+  /** The whole source, in fractions of the frame. Under a crop it reaches far past the frame. */
+  content: Rect
+  /** The part of the frame that shows the source. The rest is black. */
+  window: Rect
+  /** The part of the source that shows there, in fractions of the source. */
+  visible: Rect
+}
+
+function magnify(rect: Rect, zoom: Zoom | null | undefined): Rect {
+  if (!zoom) return rect
+  const { x, y, scale } = zoom
+  return nest(rect, { x: x * (1 - scale), y: y * (1 - scale), w: scale, h: scale })
+}
+
+export function placeSlide(source: Size, { aspect, fitMode, crop, zoom }: Framing): SlidePlacement {
+  const kept = crop ?? WHOLE
+  const keptWidth = kept.w * source.width
+  const keptHeight = kept.h * source.height
+  const scale = (fitMode === 'fit' ? Math.min : Math.max)(aspect / keptWidth, 1 / keptHeight)
+  const w = (keptWidth * scale) / aspect
+  const h = keptHeight * scale
+  const shown = magnify({ x: (1 - w) / 2, y: (1 - h) / 2, w, h }, zoom)
+  const content = nest(relativeTo(WHOLE, kept), shown)
+  const window = intersect(shown, WHOLE)
+  return { content, window, visible: relativeTo(window, content) }
+}
+
+/** The point of the source under a point of the frame. Null on the black around it. */
+export function toSource({ content, window }: SlidePlacement, point: Point): Point | null {
+  if (!contains(window, point)) return null
+  return { x: (point.x - content.x) / content.w, y: (point.y - content.y) / content.h }
+}
+
+/** Where a rectangle of the source is in the frame. */
+export function toFrame({ content }: SlidePlacement, rect: Rect): Rect {
+  return nest(rect, content)
+}
