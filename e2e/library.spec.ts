@@ -1,7 +1,10 @@
+import { button, createDeck, deckRow, goBack } from './driver/deck'
 import { expect, test } from './fixtures'
 
 test('check 1: a fresh install shows the empty Library and Create', async ({ app: { phone } }) => {
   await expect(phone.getByText('No presentations yet')).toBeVisible()
-  await phone.getByRole('button', { name: 'Create' }).click()
-  await expect(phone.getByText('Untitled')).toBeVisible()
+  await expect(button(phone, 'Create')).toBeVisible()
+  await createDeck(phone, 'Talk')
+  await goBack(phone)
+  await expect(deckRow(phone, 'Talk')).toContainText('0 slides')
 })

@@ -1,7 +1,9 @@
 // Reads of presentations and slides. They refresh by themselves after any write to the repository.
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
+import { reportFailure } from '@/stores/toasts'
 import type { Presentation, PresentationSummary, Slide } from '@/types/deck'
 
 let batch: { ids: string[]; slides: Promise<Slide[]> } | null = null
@@ -38,4 +40,18 @@ export function usePresentation(id: string): UseQueryResult<Presentation | null>
 
 export function useSlide(id: string): UseQueryResult<Slide | null> {
   return useQuery({ queryKey: ['slide', id], queryFn: () => readSlide(id) })
+}
+
+/** Shows the new order at once, since a dropped row must not jump back while it is saved. */
+export function moveSlide(deck: Presentation, from: number, to: number): void {
+  const queryKey = ['presentation', deck.id]
+  const slideIds = [...deck.slideIds]
+  const [id] = slideIds.splice(from, 1)
+  if (!id) return
+  slideIds.splice(to, 0, id)
+  queryClient.setQueryData(queryKey, { ...deck, slideIds })
+  repository.slides.move(id, to).catch((error: unknown) => {
+    reportFailure('The slide was not moved')(error)
+    void queryClient.invalidateQueries({ queryKey })
+  })
 }

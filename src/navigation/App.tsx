@@ -6,6 +6,8 @@ import type { ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { LayerHost } from '@/components/primitives/Layer'
+import { ToastHost } from '@/components/primitives/ToastHost'
 import { queryClient } from '@/data/query-client'
 import { fontFiles } from '@/tokens/fonts'
 import { Routes } from './Routes'
@@ -19,7 +21,10 @@ export function App(): ReactElement | null {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <NavigationContainer>
-              <Routes />
+              <LayerHost>
+                <Routes />
+              </LayerHost>
+              <ToastHost />
             </NavigationContainer>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,15 +1,28 @@
 // The route table.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { EditorScreen } from '@/components/screens/EditorScreen'
 import { LibraryScreen } from '@/components/screens/LibraryScreen'
-import type { StackRoutes } from '@/types/routes'
+import type { StackRoutes, TabRoutes } from '@/types/routes'
+import { TabBar } from './TabBar'
 
+const Tab = createBottomTabNavigator<TabRoutes>()
 const Stack = createNativeStackNavigator<StackRoutes>()
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Library" component={LibraryScreen} />
+    </Tab.Navigator>
+  )
+}
 
 export function Routes(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={LibraryScreen} />
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
     </Stack.Navigator>
   )
 }

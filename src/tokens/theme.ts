@@ -82,8 +82,15 @@ export const size = {
   iconTile: 36,
   emptyTile: 60,
   thumbnail: { width: 104, height: 62 },
-  /** Lists, forms and sheets stop growing here on a tablet or laptop. */
+  smallThumbnail: { width: 72, height: 43 },
+  /** Below this width, in units of the text size, rows give their words more room. */
+  narrowPhone: 360,
+  /** Lists and forms stop growing here on a tablet or laptop. */
   column: 720,
+  sheet: 480,
+  /** The width of a centred paragraph. */
+  measure: 300,
+  mark: 28,
 } as const
 
 export const motion = { pressMs: 180, sheetMs: 250, pressScale: 0.96, rowPressScale: 0.98 } as const
@@ -97,6 +104,8 @@ export const typefaces = {
 export const typeStyles = {
   title: { fontFamily: typefaces.medium, fontSize: 28, lineHeight: 32 },
   subtitle: { fontFamily: typefaces.medium, fontSize: 20, lineHeight: 24 },
+  lead: { fontFamily: typefaces.medium, fontSize: 16, lineHeight: 20 },
+  input: { fontFamily: typefaces.regular, fontSize: 16 },
   plain: { fontFamily: typefaces.regular, fontSize: 14, lineHeight: 20 },
   strong: { fontFamily: typefaces.medium, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: typefaces.regular, fontSize: 11, lineHeight: 16 },

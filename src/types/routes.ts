@@ -1,5 +1,6 @@
 // Every route and its parameters.
 import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 export type TabRoutes = {
   Library: undefined
@@ -30,4 +31,13 @@ export type StackRoutes = {
   OutputFormat: { presentationId: string }
   Present: { presentationId: string; index: number; rehearse: boolean }
   Export: { presentationId: string }
+}
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how `useNavigation` learns the routes
+    interface RootParamList extends StackRoutes {}
+  }
 }

@@ -1,0 +1,78 @@
+// A slide in the Editor. It reads its own slide, so a list costs the same at any length.
+import { memo, type ReactElement } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list'
+import { Glyph } from '@/components/primitives/Glyph'
+import { Tag } from '@/components/primitives/Tag'
+import { Type } from '@/components/primitives/Type'
+import { useSlide } from '@/hooks/useDeck'
+import { SLIDE_TYPE_NAMES, slideDetail, slideName } from '@/lib/deck/words'
+import { size, space } from '@/tokens/theme'
+import type { Slide } from '@/types/deck'
+import { Card } from './Card'
+
+interface Props {
+  id: string
+  index: number
+  onOpen: (id: string) => void
+  onMenu: (slide: Slide) => void
+}
+
+export const SlideCard = memo(function SlideCard({
+  id,
+  index,
+  onOpen,
+  onMenu,
+}: Props): ReactElement {
+  const { data: slide } = useSlide(id)
+  const drag = useReorderableDrag()
+  const number = index + 1
+  const title = slide ? slideName(slide) : ''
+  return (
+    <Card
+      aria-label={`Slide ${number}: ${title}`}
+      slide={slide}
+      title={title}
+      detail={slide ? slideDetail(slide) : ''}
+      tags={
+        slide && (
+          <>
+            <Tag label={SLIDE_TYPE_NAMES[slide.type]} accent={slide.type === 'web'} />
+            {slide.presets.length > 0 && <Glyph name="crop" size={14} tone="textSoft" />}
+          </>
+        )
+      }
+      rail={
+        // The slide's menu does the same for the keyboard and for screen readers.
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          hitSlop={space.small}
+          onPressIn={drag}
+          style={styles.rail}
+        >
+          <Type look="figure" tone="textSoft" maxFontSizeMultiplier={1.2}>
+            {number}
+          </Type>
+          <Glyph name="menu" size={14} tone="textFaint" />
+        </Pressable>
+      }
+      lifted={useIsActive()}
+      onPress={() => onOpen(id)}
+      onLongPress={drag}
+      menuLabel={`Options for slide ${number}`}
+      onMenu={() => slide && onMenu(slide)}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  rail: {
+    minWidth: size.header,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tight,
+    userSelect: 'none',
+  },
+})

@@ -1,0 +1,81 @@
+// The Editor's slides in order: open one, drag one, or use its menu.
+import { useNavigation } from '@react-navigation/native'
+import { useCallback, type ReactElement } from 'react'
+import ReorderableList from 'react-native-reorderable-list'
+import { AddSlideSheet } from '@/components/features/deck/AddSlideSheet'
+import { useCardList } from '@/components/features/deck/Card'
+import { SlideCard } from '@/components/features/deck/SlideCard'
+import { DeleteSlideSheet, MoveSlideSheet } from '@/components/features/deck/SlideSheets'
+import { MenuSheet } from '@/components/primitives/MenuSheet'
+import { moveSlide } from '@/hooks/useDeck'
+import { useSheet } from '@/hooks/useSheet'
+import { slideName } from '@/lib/deck/words'
+import type { Presentation, Slide } from '@/types/deck'
+
+export function SlideList({ deck }: { deck: Presentation }): ReactElement {
+  const navigation = useNavigation()
+  const list = useCardList()
+  const [sheet, openSheet] = useSheet()
+  const { id: presentationId, slideIds } = deck
+
+  const open = useCallback(
+    (slideId: string) => navigation.navigate('SlideDetail', { presentationId, slideId }),
+    [navigation, presentationId],
+  )
+
+  function openMenu(slide: Slide): void {
+    const index = slideIds.indexOf(slide.id)
+    const moveTo = (to: number): void => moveSlide(deck, index, to)
+    const present = (): void =>
+      navigation.navigate('Present', { presentationId, index, rehearse: false })
+    const insert = (): void =>
+      openSheet((close) => (
+        <AddSlideSheet
+          title={`Insert after slide ${index + 1}`}
+          placement={{ presentationId, afterSlideId: slide.id }}
+          onClose={close}
+        />
+      ))
+    const askPosition = (): void =>
+      openSheet((close) => (
+        <MoveSlideSheet slideCount={slideIds.length} onMove={moveTo} onClose={close} />
+      ))
+    const remove = (): void =>
+      openSheet((close) => <DeleteSlideSheet slide={slide} onClose={close} />)
+    openSheet((close) => (
+      <MenuSheet
+        title={slideName(slide)}
+        items={[
+          { label: 'Present from here', icon: 'play', onPress: present },
+          { label: 'Insert after', icon: 'plus', onPress: insert },
+          index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveTo(index - 1) },
+          index < slideIds.length - 1 && {
+            label: 'Move down',
+            icon: 'arrow-down',
+            onPress: () => moveTo(index + 1),
+          },
+          slideIds.length > 2 && { label: 'Move to position', icon: 'hash', onPress: askPosition },
+          { label: 'Delete', icon: 'trash-2', danger: true, onPress: remove },
+        ]}
+        onClose={close}
+      />
+    ))
+  }
+
+  return (
+    <>
+      <ReorderableList
+        {...list}
+        testID="slides"
+        shouldUpdateActiveItem
+        data={slideIds}
+        keyExtractor={(id) => id}
+        renderItem={({ item, index }) => (
+          <SlideCard id={item} index={index} onOpen={open} onMenu={openMenu} />
+        )}
+        onReorder={({ from, to }) => moveSlide(deck, from, to)}
+      />
+      {sheet}
+    </>
+  )
+}
