@@ -15,6 +15,7 @@ const SOURCE_FILES = ['index.ts', 'app.json', 'metro.config.js', 'package-lock.j
 /** Files that the app loads as they are: where they go, and where they come from. */
 const COPIED: Record<string, string> = {
   scripts: 'generated/scripts',
+  'pdfium/pdfium.wasm': 'node_modules/@embedpdf/pdfium/dist/pdfium.wasm',
 }
 
 function filesIn(folder: string): string[] {

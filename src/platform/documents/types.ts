@@ -3,8 +3,11 @@ import type { Rect, Size } from '@/types/geometry'
 export type DocumentFault = 'password' | 'passwordUnsupported' | 'unreadable' | 'storageFull'
 
 export class DocumentError extends Error {
-  constructor(readonly fault: DocumentFault) {
-    super(`The document could not be used: ${fault}`)
+  constructor(
+    readonly fault: DocumentFault,
+    options?: ErrorOptions,
+  ) {
+    super(`The document could not be used: ${fault}`, options)
   }
 }
 

@@ -1,0 +1,100 @@
+// Runs drawing jobs a few at a time. Those who want the same picture share one job.
+import type { Urgency } from '@/types/picture'
+import { mostUrgent, pickNext, type PagePlace, type Waiting } from './order'
+
+export class Withdrawn extends Error {
+  constructor() {
+    super('The page is no longer needed.')
+  }
+}
+
+export interface Job extends PagePlace {
+  key: string
+  work(): Promise<void>
+}
+
+export interface RenderQueue {
+  /** Rejects with `Withdrawn` when `signal` aborts; a job that nobody wants never starts. */
+  run(job: Job, urgency: Urgency, signal?: AbortSignal): Promise<void>
+  /** Says that a page is on stage, until the returned function is called. */
+  putOnStage(page: PagePlace): () => void
+  /** Withdraws a file's waiting jobs and waits for its running ones. */
+  drain(file: string): Promise<void>
+}
+
+interface Claim {
+  urgency: Urgency
+  resolve(): void
+  reject(error: unknown): void
+}
+
+interface Entry extends Job, Waiting {
+  claims: Set<Claim>
+  running?: Promise<void>
+}
+
+export function createRenderQueue(slots: number): RenderQueue {
+  const entries = new Map<string, Entry>()
+  const staged = new Set<PagePlace>()
+
+  async function start(entry: Entry): Promise<void> {
+    const [outcome] = await Promise.allSettled([entry.work()])
+    entries.delete(entry.key)
+    for (const claim of entry.claims) {
+      if (outcome.status === 'fulfilled') claim.resolve()
+      else claim.reject(outcome.reason)
+    }
+    fill()
+  }
+
+  function fill(): void {
+    const waiting = [...entries.values()].filter((entry) => !entry.running)
+    const running = entries.size - waiting.length
+    const next = pickNext(waiting, { slots, running, onStage: [...staged].pop() ?? null })
+    if (!next) return
+    next.running = start(next)
+    fill()
+  }
+
+  function reconsider(entry: Entry): void {
+    const urgency = mostUrgent([...entry.claims].map((claim) => claim.urgency))
+    if (urgency) entry.urgency = urgency
+    else if (!entry.running) entries.delete(entry.key)
+  }
+
+  function withdraw(entry: Entry, claim: Claim): void {
+    if (!entry.claims.delete(claim)) return
+    claim.reject(new Withdrawn())
+    reconsider(entry)
+  }
+
+  return {
+    run: (job, urgency, signal) =>
+      new Promise((resolve, reject) => {
+        if (signal?.aborted) return reject(new Withdrawn())
+        const entry = entries.get(job.key) ?? { ...job, urgency, claims: new Set() }
+        const claim = { urgency, resolve, reject }
+        entries.set(job.key, entry)
+        entry.claims.add(claim)
+        signal?.addEventListener('abort', () => withdraw(entry, claim))
+        reconsider(entry)
+        fill()
+      }),
+
+    putOnStage({ file, pageNumber }) {
+      const page = { file, pageNumber }
+      staged.add(page)
+      return () => {
+        staged.delete(page)
+        // A change of slide takes one page off and puts the next on in the same tick.
+        void Promise.resolve().then(fill)
+      }
+    },
+
+    async drain(file) {
+      const own = [...entries.values()].filter((entry) => entry.file === file)
+      for (const entry of own) for (const claim of entry.claims) withdraw(entry, claim)
+      await Promise.all(own.map((entry) => entry.running))
+    },
+  }
+}

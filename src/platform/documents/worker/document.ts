@@ -1,0 +1,71 @@
+// A PDF open in PDFium, read from storage only as its parts are needed.
+import type { PdfFile } from '@/platform/documents/protocol'
+import { DocumentError } from '@/platform/documents/types'
+import type { Size } from '@/types/geometry'
+import { heap, struct, type Pdfium } from './pdfium'
+import { openToRead } from './storage'
+
+const PASSWORD_ERROR = 4
+/** What PDFium itself gives a page with no usable box. */
+const LETTER: Size = { width: 612, height: 792 }
+
+export interface OpenPdf extends PdfFile {
+  handle: number
+  /** The form environment, or 0 when the file has no form. */
+  form: number
+  /** PDFium keeps what it has read until the file is closed. */
+  bytesRead(): number
+  close(): void
+}
+
+export async function openPdf(api: Pdfium, { file, password }: PdfFile): Promise<OpenPdf> {
+  const source = await openToRead(file)
+  let bytesRead = 0
+  const readBlock = api.pdfium.addFunction((_: number, at: number, to: number, size: number) => {
+    bytesRead += size
+    return Number(source.read(heap(api).subarray(to, to + size), { at: at >>> 0 }) === size)
+  }, 'iiiii')
+  const access = struct(api, [source.getSize(), readBlock, 0])
+
+  function release(): void {
+    api.pdfium.wasmExports.free(access)
+    api.pdfium.removeFunction(readBlock)
+    source.close()
+  }
+
+  const handle = api.FPDF_LoadCustomDocument(access, password ?? '')
+  if (!handle) {
+    const locked = api.FPDF_GetLastError() === PASSWORD_ERROR
+    release()
+    throw new DocumentError(locked ? 'password' : 'unreadable')
+  }
+  const formInfo = api.FPDF_GetFormType(handle) && api.PDFiumExt_OpenFormFillInfo()
+  const form = formInfo && api.PDFiumExt_InitFormFillEnvironment(handle, formInfo)
+
+  return {
+    file,
+    password,
+    handle,
+    form,
+    bytesRead: () => bytesRead,
+    close() {
+      if (form) api.PDFiumExt_ExitFormFillEnvironment(form)
+      if (formInfo) api.PDFiumExt_CloseFormFillInfo(formInfo)
+      api.FPDF_CloseDocument(handle)
+      release()
+    },
+  }
+}
+
+/** A broken page gets its neighbour's size, so that it keeps its place and fails alone. */
+export function measurePages(api: Pdfium, pdf: OpenPdf): Size[] {
+  const out = struct(api, [0, 0])
+  const sizes: Size[] = []
+  for (let index = 0; index < api.FPDF_GetPageCount(pdf.handle); index++) {
+    const found = api.FPDF_GetPageSizeByIndexF(pdf.handle, index, out)
+    const [width = 0, height = 0] = new Float32Array(heap(api).buffer, out, 2)
+    sizes.push(found && width > 0 && height > 0 ? { width, height } : (sizes.at(-1) ?? LETTER))
+  }
+  api.pdfium.wasmExports.free(out)
+  return sizes
+}

@@ -1,0 +1,63 @@
+// Draws a page, or a region of it, into pixels.
+import { WHOLE } from '@/lib/geometry/rect'
+import { MAX_PIXELS, MAX_SIDE } from '@/lib/pictures/plan'
+import type { PageRequest } from '@/platform/documents/protocol'
+import { DocumentError } from '@/platform/documents/types'
+import type { OpenPdf } from './document'
+import { heap, type Pdfium } from './pdfium'
+
+const WITH_ANNOTATIONS = 0x01
+const RGBA_ORDER = 0x10
+const OPAQUE_32_BIT = 3
+const WHITE = 0xffffffff
+const HIDDEN = 2
+/** Text and Popup annotations: the presenter's notes. */
+const NOTE_SUBTYPES = [1, 16]
+
+function hideNotes(api: Pdfium, page: number): void {
+  for (let index = 0; index < api.FPDFPage_GetAnnotCount(page); index++) {
+    const annotation = api.FPDFPage_GetAnnot(page, index)
+    if (NOTE_SUBTYPES.includes(api.FPDFAnnot_GetSubtype(annotation))) {
+      api.FPDFAnnot_SetFlags(annotation, HIDDEN)
+    }
+    api.FPDFPage_CloseAnnot(annotation)
+  }
+}
+
+/** The pixels live in PDFium's memory, and only while `take` runs. */
+export function drawPage<T>(
+  api: Pdfium,
+  pdf: OpenPdf,
+  { page: pageNumber, width, region = WHOLE }: PageRequest,
+  take: (pixels: ImageData) => T,
+): T {
+  const page = api.FPDF_LoadPage(pdf.handle, pageNumber - 1)
+  if (!page) throw new DocumentError('unreadable')
+  let bitmap = 0
+  try {
+    const pageWidth = width / region.w
+    const pageHeight = (pageWidth * api.FPDF_GetPageHeightF(page)) / api.FPDF_GetPageWidthF(page)
+    const height = Math.max(1, Math.round(pageHeight * region.h))
+    if (width * (height - 1) <= MAX_PIXELS && Math.max(width, height - 1) <= MAX_SIDE) {
+      bitmap = api.FPDFBitmap_CreateEx(width, height, OPAQUE_32_BIT, 0, 0)
+    }
+    if (!bitmap) throw new DocumentError('unreadable')
+
+    const place = [-region.x * pageWidth, -region.y * pageHeight, pageWidth, pageHeight]
+    const box = place.map(Math.round) as [number, number, number, number]
+    const flags = WITH_ANNOTATIONS | RGBA_ORDER
+    hideNotes(api, page)
+    if (pdf.form) api.FORM_OnAfterLoadPage(page, pdf.form)
+    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE)
+    api.FPDF_RenderPageBitmap(bitmap, page, ...box, 0, flags)
+    if (pdf.form) api.FPDF_FFLDraw(pdf.form, bitmap, page, ...box, 0, flags)
+
+    const start = api.FPDFBitmap_GetBuffer(bitmap)
+    const bytes = new Uint8ClampedArray(heap(api).buffer, start, width * height * 4)
+    return take(new ImageData(bytes, width, height))
+  } finally {
+    api.FPDFBitmap_Destroy(bitmap)
+    if (pdf.form) api.FORM_OnBeforeClosePage(page, pdf.form)
+    api.FPDF_ClosePage(page)
+  }
+}
