@@ -19,7 +19,7 @@ export const manifest: chrome.runtime.ManifestV3 = {
   name: 'Web Presentation',
   version,
   key: KEY,
-  permissions: ['unlimitedStorage'],
+  permissions: ['unlimitedStorage', 'system.display'],
   content_security_policy: {
     extension_pages: "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'",
   },

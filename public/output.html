@@ -4,5 +4,5 @@
     <meta charset="utf-8" />
     <title>Output</title>
   </head>
-  <body style="margin: 0; overflow: hidden"></body>
+  <body style="margin: 0; overflow: hidden; cursor: none; user-select: none"></body>
 </html>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { OutputHost } from '@/components/features/stage/OutputHost'
 import { LayerHost } from '@/components/primitives/Layer'
 import { ToastHost } from '@/components/primitives/ToastHost'
 import { queryClient } from '@/data/query-client'
@@ -26,6 +27,7 @@ export function App(): ReactElement | null {
               </LayerHost>
               <ToastHost />
             </NavigationContainer>
+            <OutputHost />
           </QueryClientProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

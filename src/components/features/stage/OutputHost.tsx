@@ -1,0 +1,37 @@
+// Draws the show in the external display's window. It is black when there is nothing, or an error.
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { displayWindow } from '@/platform/output-display'
+import { useOutput } from '@/stores/output'
+import { dispatch } from '@/stores/show'
+import { reportFailure } from '@/stores/toasts'
+import { ErrorBoundary } from './ErrorBoundary'
+import { LaserDot } from './LaserDot'
+import { Stage } from './Stage'
+
+export function OutputHost(): ReactElement | null {
+  const { display, slideState } = useOutput()
+  if (!display) return null
+  const { size, pixelRatio } = display
+  return (
+    <displayWindow.Portal>
+      <View style={styles.untouchable}>
+        <ErrorBoundary
+          resetKey={slideState?.current.id}
+          onError={reportFailure('This slide could not be drawn on the display')}
+        >
+          {slideState && (
+            <Stage
+              state={slideState}
+              size={size}
+              role={{ pageView: 'follower', isLive: true, pixelRatio, onReport: dispatch }}
+              overlay={(frame) => <LaserDot frame={frame} />}
+            />
+          )}
+        </ErrorBoundary>
+      </View>
+    </displayWindow.Portal>
+  )
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } })

@@ -1,0 +1,50 @@
+// One slide outside a show, as the output would draw it. A page is live; a video is its first frame.
+import { useId, useMemo, type ReactElement } from 'react'
+import { PixelRatio } from 'react-native'
+import { outputAspect } from '@/lib/geometry/frame'
+import { stillContent } from '@/lib/show/layers'
+import type { FitMode, OutputFormat, Slide } from '@/types/deck'
+import type { Rect, Size } from '@/types/geometry'
+import type { Highlight, SlideState } from '@/types/stage'
+import { Stage } from './Stage'
+
+interface Props {
+  slide: Slide
+  outputFormat: OutputFormat
+  fitMode: FitMode
+  /** The box to fill. The frame is centred in it. */
+  size: Size
+  crop?: Rect | null
+  highlight?: Highlight | null
+}
+
+export function SlideStage(props: Props): ReactElement {
+  const { slide, outputFormat, fitMode, size, crop = null, highlight = null } = props
+  // Each mount is a page of its own, and loads again when the slide's address changes.
+  const id = `${useId()}${slide.id}${slide.sourceRef}${slide.scroll?.x},${slide.scroll?.y}`
+  const state = useMemo<SlideState>(() => {
+    const content = slide.type === 'web' ? { kind: 'page' as const } : stillContent(slide)
+    return {
+      current: { id, content, crop, highlight, zoom: null },
+      neighbours: [],
+      aspect: outputAspect(outputFormat, null),
+      fitMode,
+      // Which keeps a page silent.
+      blank: true,
+    }
+  }, [id, slide, crop, highlight, outputFormat, fitMode])
+
+  return (
+    <Stage
+      state={state}
+      size={size}
+      seeThroughBlank
+      role={{
+        pageView: 'leader',
+        isLive: false,
+        pixelRatio: PixelRatio.get(),
+        addressOf: () => ({ url: slide.sourceRef, scroll: slide.scroll }),
+      }}
+    />
+  )
+}

@@ -1,0 +1,10 @@
+// Keeps a connected display from mirroring the phone while the calling screen is mounted.
+import { useLayoutEffect } from 'react'
+import { outputDisplay } from '@/stores/output'
+
+export function useBlackDisplay(): void {
+  useLayoutEffect(() => {
+    outputDisplay.connect()
+    return () => outputDisplay.disconnect()
+  }, [])
+}

@@ -1,0 +1,59 @@
+// Opens the desktop's output window and makes it fit to draw the app's views in.
+const OPEN_POLL_MS = 20
+
+/** A display that is not the one with the app's window on it. */
+async function otherScreen(): Promise<chrome.system.display.Bounds | undefined> {
+  const x = window.screenX + window.outerWidth / 2
+  const y = window.screenY + window.outerHeight / 2
+  const screens = (await chrome.system.display.getInfo()).map(({ bounds }) => bounds)
+  if (screens.length < 2) return undefined
+  return screens.find(
+    ({ left, top, width, height }) => x < left || x >= left + width || y < top || y >= top + height,
+  )
+}
+
+/** A window that is closed before it has loaded sends no event, so this asks. */
+async function hasLoaded(output: Window): Promise<boolean> {
+  while (!output.closed) {
+    if (output.location.href !== 'about:blank' && output.document.readyState === 'complete') break
+    await new Promise((resolve) => setTimeout(resolve, OPEN_POLL_MS))
+  }
+  return !output.closed
+}
+
+/** Most of the app's rules are inserted by script, so its style tags have no text to clone. */
+function copyStyles({ document: target }: Window): void {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])
+  const style = target.createElement('style')
+  style.textContent = rules.map((rule) => rule.cssText).join('\n')
+  target.head.prepend(style)
+}
+
+/** A clicker must work when this window has the focus. */
+function forwardKeys(output: Window): void {
+  output.addEventListener('keydown', (event) => {
+    if (!window.dispatchEvent(new KeyboardEvent('keydown', event))) event.preventDefault()
+  })
+}
+
+async function fillScreen(output: Window, screen: chrome.system.display.Bounds): Promise<void> {
+  const [tab] = await chrome.runtime.getContexts({ documentUrls: [output.location.href] })
+  if (!tab) return
+  await chrome.windows.update(tab.windowId, screen)
+  await chrome.windows.update(tab.windowId, { state: 'fullscreen' })
+  window.focus()
+}
+
+/** Null when the window was closed before it was ready. */
+export async function openOutputWindow(): Promise<Window | null> {
+  const screen = await otherScreen()
+  const output = window.open('/output.html', '_blank', 'popup,width=960,height=540')
+  if (!output) throw new Error('The browser blocked it.')
+  if (!(await hasLoaded(output))) return null
+  copyStyles(output)
+  forwardKeys(output)
+  output.addEventListener('contextmenu', (event) => event.preventDefault())
+  output.addEventListener('dblclick', () => void output.document.body.requestFullscreen())
+  if (screen) await fillScreen(output, screen)
+  return output
+}

@@ -1,0 +1,42 @@
+// The running show. Every input and report goes through `dispatch`.
+import { create } from 'zustand'
+import { repository } from '@/data/repository'
+import type { ShowStart } from '@/lib/show/moves'
+import type { Show, ShowAction } from '@/lib/show/types'
+import { laserPoint } from './laser'
+import { outputDisplay } from './output'
+import { openShowSession, type ShowSession } from './show-session'
+
+interface ShowStore {
+  show: Show | null
+  /** The phone's screens failed to render. The show waits behind a black output. */
+  interrupted: boolean
+}
+
+export const useShow = create<ShowStore>(() => ({ show: null, interrupted: false }))
+
+let session: ShowSession | null = null
+
+export function startShow(start: ShowStart): void {
+  endShow()
+  session = openShowSession(start, {
+    output: outputDisplay,
+    repository,
+    onChange: (show) => useShow.setState({ show }),
+  })
+}
+
+export function endShow(): void {
+  void session?.end()
+  session = null
+  laserPoint.set(null)
+  useShow.setState({ show: null })
+}
+
+export function dispatch(event: ShowAction): void {
+  const { show } = useShow.getState()
+  if (!show) return
+  if (event.action === 'point') return laserPoint.set({ x: event.x, y: event.y })
+  if (event.action === 'pointEnd' || event.action === 'laser') laserPoint.set(null)
+  session?.dispatch(event)
+}
