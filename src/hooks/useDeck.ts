@@ -1,6 +1,6 @@
 // Reads of presentations and slides. They refresh by themselves after any write to the repository.
 import { useIsFocused } from '@react-navigation/native'
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
 import { reportFailure } from '@/stores/toasts'
@@ -38,8 +38,8 @@ export function usePresentation(id: string): UseQueryResult<Presentation | null>
   })
 }
 
-export function useSlide(id: string): UseQueryResult<Slide | null> {
-  return useQuery({ queryKey: ['slide', id], queryFn: () => readSlide(id) })
+export function useSlide(id: string | undefined): UseQueryResult<Slide | null> {
+  return useQuery({ queryKey: ['slide', id], queryFn: id ? () => readSlide(id) : skipToken })
 }
 
 /** Shows the new order at once, since a dropped row must not jump back while it is saved. */

@@ -4,6 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { EditorScreen } from '@/components/screens/EditorScreen'
 import { LibraryScreen } from '@/components/screens/LibraryScreen'
+import { OutputFormatScreen } from '@/components/screens/OutputFormatScreen'
+import { SlideDetailScreen } from '@/components/screens/SlideDetailScreen'
 import type { StackRoutes, TabRoutes } from '@/types/routes'
 import { TabBar } from './TabBar'
 
@@ -23,6 +25,8 @@ export function Routes(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="SlideDetail" component={SlideDetailScreen} />
+      <Stack.Screen name="OutputFormat" component={OutputFormatScreen} />
     </Stack.Navigator>
   )
 }

@@ -91,6 +91,7 @@ export const size = {
   /** The width of a centred paragraph. */
   measure: 300,
   mark: 28,
+  formatPicture: { width: 256, height: 160 },
 } as const
 
 export const motion = { pressMs: 180, sheetMs: 250, pressScale: 0.96, rowPressScale: 0.98 } as const

@@ -9,7 +9,7 @@ interface Props<Value> {
   label: string
   /** Leaves the label to screen readers. */
   bare?: boolean
-  options: readonly { value: Value; label: string }[]
+  options: readonly { value: Value; label: string; hint?: string }[]
   value: Value
   onChange: (value: Value) => void
 }
@@ -22,6 +22,7 @@ export function Segments<Value>({
   onChange,
 }: Props<Value>): ReactElement {
   const palette = usePalette()
+  const hint = options.find((option) => option.value === value)?.hint
   return (
     <View style={styles.field}>
       {!bare && (
@@ -52,6 +53,7 @@ export function Segments<Value>({
           )
         })}
       </View>
+      {hint && <Type tone="textSoft">{hint}</Type>}
     </View>
   )
 }

@@ -1,0 +1,51 @@
+// A slide as the audience will first see it. It is silent and cannot be touched.
+import { useIsFocused } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SlideStage } from '@/components/features/stage/SlideStage'
+import { useMissingFile } from '@/hooks/useMissingFile'
+import { Type } from '@/components/primitives/Type'
+import { outputAspect } from '@/lib/geometry/frame'
+import { dialogs } from '@/platform/dialog'
+import { output, radius, space } from '@/tokens/theme'
+import type { Presentation, Slide } from '@/types/deck'
+
+export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation }): ReactElement {
+  const [width, setWidth] = useState(0)
+  // A screen over this one may show the same page, which should not run twice.
+  const focused = useIsFocused()
+  const missing = useMissingFile(slide.type === 'web' ? undefined : slide.sourceRef)
+  const aspectRatio = outputAspect(deck.outputFormat, null)
+  const preset = slide.presets.find(({ id }) => id === slide.activePresetId)
+  return (
+    <View style={styles.section}>
+      <View
+        {...dialogs.unreachable}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.frame, { aspectRatio }]}
+      >
+        {focused && width > 0 && (
+          <SlideStage
+            slide={slide}
+            outputFormat={deck.outputFormat}
+            fitMode={deck.fitMode}
+            size={{ width, height: width / aspectRatio }}
+            crop={preset?.kind === 'crop' ? preset.rect : null}
+            highlight={preset?.kind === 'highlight' ? preset : null}
+          />
+        )}
+      </View>
+      {missing && (
+        <Type role="alert" tone="accentStrong">
+          This slide’s file is missing from the app’s storage. Its notes are safe; add the file
+          again to show it.
+        </Type>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.small },
+  frame: { borderRadius: radius.box, overflow: 'hidden', backgroundColor: output.black },
+})
