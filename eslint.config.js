@@ -69,5 +69,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['jest/**', '**/*.jest.*'], languageOptions: { globals: globals.jest } },
   ...tierRules,
 ])

@@ -9,6 +9,8 @@ const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 }
 
 /** A bitmap of this many pixels takes 64 MB; a larger request is drawn smaller. */
 const MAX_PIXELS = 4096 * 4096
+/** The longest side that a phone's graphics chip shows. */
+const MAX_SIDE = 8192
 
 const pageSizes = new Map<string, Size[]>()
 
@@ -18,7 +20,7 @@ function rethrow(error: { code?: string }): never {
 }
 
 function jpeg(target: string, wanted: number, aspect: number): Jpeg {
-  const width = Math.min(wanted, Math.sqrt(MAX_PIXELS * aspect))
+  const width = Math.min(wanted, Math.sqrt(MAX_PIXELS * aspect), MAX_SIDE, MAX_SIDE * aspect)
   const pixels = (length: number): number => Math.max(1, Math.round(length))
   return { target: fileToWrite(target).uri, width: pixels(width), height: pixels(width / aspect) }
 }

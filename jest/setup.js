@@ -1,0 +1,47 @@
+// Stands in for the native side of each library. expo-file-system brings its own, in memory.
+require('react-native-gesture-handler/jestSetup')
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+)
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}))
+jest.mock('react-native-webview', () => require('./stand-ins/web-view'))
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}))
+jest.mock('expo-secure-store', () => require('./stand-ins/secure-store'))
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const { exec, all } = require('@/data/memory-repository').nodeConnection()
+    return { execAsync: exec, getAllAsync: all }
+  },
+}))
+
+// The real TypeScript of the local module runs, on top of a recording of its Swift and Kotlin.
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo')
+  const podium = () => require('./stand-ins/podium')
+  const isLocal = (name) => name.startsWith('Podium')
+  return {
+    ...expo,
+    requireNativeModule: (name) =>
+      isLocal(name) ? podium().modules[name] : expo.requireNativeModule(name),
+    requireNativeView: (name, ...rest) =>
+      isLocal(name) ? podium().OutputPortal : expo.requireNativeView(name, ...rest),
+  }
+})
+
+// Cached queries hold timers, which would keep Jest running.
+afterAll(() => require('@/data/query-client').queryClient.clear())
