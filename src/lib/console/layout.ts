@@ -1,0 +1,124 @@
+// Where each part of the presenter view goes, in points. The slide's view must keep its place in
+// the React tree or its page reloads, so the parts are placed by number and not by nesting.
+import { frameSize } from '@/lib/geometry/frame'
+import { size, space } from '@/tokens/theme'
+import type { Rect, Size } from '@/types/geometry'
+
+const GAP = space.small
+const HEADER = 52
+const TOOLS = 52
+/** A screen lower than this has no room for a large next slide and an open preview. */
+const ROOMY_HEIGHT = 640
+
+export interface ConsoleLayout {
+  header: Rect
+  stage: Rect
+  next: Rect
+  /** The Projector Preview's size when open, and where it starts. */
+  preview: Rect
+  /** The preview would cover the notes, so it starts collapsed. */
+  cramped: boolean
+  notes: Rect
+  slideBar: Rect
+  tools: Rect
+  transport: Rect
+}
+
+type Rows<Name extends string> = Record<Name, number | 'rest'>
+
+/** Stacks rows down a column. A row of no height takes no gap. */
+function stack<Name extends string>(column: Rect, rows: Rows<Name>): Record<Name, Rect> {
+  const entries = Object.entries(rows) as [Name, number | 'rest'][]
+  const used = entries.reduce((sum, [, h]) => sum + (h === 'rest' || h === 0 ? 0 : h + GAP), 0)
+  let y = column.y
+  const placed = entries.map(([name, height]) => {
+    const h = height === 'rest' ? Math.max(0, column.h - used) : height
+    const row = { ...column, y, h }
+    if (height !== 0) y += h + GAP
+    return [name, row]
+  })
+  return Object.fromEntries(placed) as Record<Name, Rect>
+}
+
+function columns(area: Rect, leftWidth: number): [Rect, Rect] {
+  const right = { ...area, x: area.x + leftWidth + GAP, w: area.w - leftWidth - GAP }
+  return [{ ...area, w: leftWidth }, right]
+}
+
+/** The largest picture that takes half of a row of that width. */
+const halfTile = (width: number, aspect: number): Size =>
+  frameSize({ width: (width - GAP) / 2, height: width * 0.35 }, aspect)
+
+const atEndOf = (row: Rect, { width, height }: Size): Rect => ({
+  x: row.x + row.w - width,
+  y: row.y,
+  w: width,
+  h: height,
+})
+
+function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
+  const cramped = area.h < Math.max(ROOMY_HEIGHT, area.w * 1.3)
+  const tile = halfTile(area.w, aspect)
+  const rows = stack(area, {
+    header: HEADER,
+    stage: Math.min(area.w / aspect, area.h * (cramped ? 0.3 : 0.38)),
+    next: cramped ? size.target : tile.height,
+    notes: 'rest',
+    slideBar: bar,
+    tools: TOOLS,
+    transport: cramped ? 56 : 76,
+  })
+  return { ...rows, cramped, preview: atEndOf(rows.next, tile) }
+}
+
+function landscape(area: Rect, aspect: number): ConsoleLayout {
+  const stageHeight = area.h - size.target - TOOLS - 2 * GAP
+  const [left, right] = columns(area, Math.min(area.w * 0.6, area.w - 288, stageHeight * 2))
+  const side = stack(right, { header: HEADER, next: size.target, notes: 'rest', transport: 56 })
+  return {
+    ...stack(left, { stage: 'rest', slideBar: size.target, tools: TOOLS }),
+    ...side,
+    cramped: true,
+    preview: atEndOf(side.next, halfTile(right.w, aspect)),
+  }
+}
+
+function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
+  const [left, right] = columns(area, area.w - Math.max(320, area.w * 0.32))
+  const transport = 88
+  const tileHeight = (area.h - HEADER - TOOLS - transport - 5 * GAP) / 2
+  const tile = frameSize({ width: right.w, height: tileHeight }, aspect)
+  const { spare: _spare, ...side } = stack(right, {
+    header: HEADER,
+    next: tile.height,
+    preview: tile.height,
+    spare: 'rest',
+    tools: TOOLS,
+    transport,
+  })
+  const stage = Math.min(left.w / aspect, area.h * 0.64)
+  return {
+    ...stack(left, { stage, notes: 'rest', slideBar: bar }),
+    ...side,
+    cramped: false,
+    preview: atEndOf(side.preview, tile),
+  }
+}
+
+/** `safe` is the screen less its insets. Only the notes change with `hasSlideBar`. */
+export function consoleLayout(safe: Rect, aspect: number, hasSlideBar: boolean): ConsoleLayout {
+  const area = { x: safe.x + GAP, y: safe.y + GAP, w: safe.w - 2 * GAP, h: safe.h - 2 * GAP }
+  const bar = hasSlideBar ? size.target : 0
+  if (safe.w < safe.h * 1.1) return portrait(area, aspect, bar)
+  return safe.h < 520 ? landscape(area, aspect) : wide(area, aspect, bar)
+}
+
+/** The part of `box` that is left in sight above a keyboard whose top is at `y`. */
+export function above(box: Rect, y: number): Rect {
+  return { ...box, h: Math.max(size.target, Math.min(box.h, y - box.y)) }
+}
+
+/** The style that puts a view at `box`. */
+export function placed({ x, y, w, h }: Rect): Size & { position: 'absolute'; left: number; top: number } {
+  return { position: 'absolute', left: x, top: y, width: w, height: h }
+}
