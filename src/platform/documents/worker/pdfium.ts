@@ -6,7 +6,7 @@ export type Pdfium = WrappedPdfiumModule
 export async function startPdfium(wasm: WebAssembly.Module): Promise<Pdfium> {
   const api = await init({
     instantiateWasm(imports: WebAssembly.Imports, ready: (it: WebAssembly.Instance) => void) {
-      ready(new WebAssembly.Instance(wasm, imports))
+      WebAssembly.instantiate(wasm, imports).then(ready, reportError)
       return {}
     },
   })
