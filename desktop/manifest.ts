@@ -20,6 +20,15 @@ export const manifest: chrome.runtime.ManifestV3 = {
   version,
   key: KEY,
   permissions: ['unlimitedStorage', 'system.display'],
+  content_scripts: [
+    {
+      js: ['scripts/input.js'],
+      matches: ['http://*/*', 'https://*/*'],
+      all_frames: true,
+      match_origin_as_fallback: true,
+      run_at: 'document_start',
+    },
+  ],
   content_security_policy: {
     extension_pages: "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'",
   },

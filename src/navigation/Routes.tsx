@@ -6,11 +6,19 @@ import { EditorScreen } from '@/components/screens/EditorScreen'
 import { LibraryScreen } from '@/components/screens/LibraryScreen'
 import { OutputFormatScreen } from '@/components/screens/OutputFormatScreen'
 import { SlideDetailScreen } from '@/components/screens/SlideDetailScreen'
+import { PresentScreen } from '@/components/screens/PresentScreen'
 import type { StackRoutes, TabRoutes } from '@/types/routes'
 import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const Stack = createNativeStackNavigator<StackRoutes>()
+
+/** A swipe from the edge turns a slide, so it must not also leave the show. */
+const PRESENTING = {
+  gestureEnabled: false,
+  animation: 'fade',
+  autoHideHomeIndicator: true,
+} as const
 
 function Tabs(): ReactElement {
   return (
@@ -27,6 +35,7 @@ export function Routes(): ReactElement {
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="SlideDetail" component={SlideDetailScreen} />
       <Stack.Screen name="OutputFormat" component={OutputFormatScreen} />
+      <Stack.Screen name="Present" component={PresentScreen} options={PRESENTING} />
     </Stack.Navigator>
   )
 }

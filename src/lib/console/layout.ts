@@ -119,6 +119,11 @@ export function above(box: Rect, y: number): Rect {
 }
 
 /** The style that puts a view at `box`. */
-export function placed({ x, y, w, h }: Rect): Size & { position: 'absolute'; left: number; top: number } {
+export function placed({
+  x,
+  y,
+  w,
+  h,
+}: Rect): Size & { position: 'absolute'; left: number; top: number } {
   return { position: 'absolute', left: x, top: y, width: w, height: h }
 }

@@ -1,12 +1,6 @@
 // Runs on the desktop in every frame of a page, in a world apart from the page's own scripts.
 // It passes on only events that a person made, so a page cannot change slides.
-import {
-  ALIVE_EVERY_MS,
-  INPUT_PORT,
-  WANTS_NOTHING,
-  type FromFrame,
-  type ToFrame,
-} from './messages'
+import { ALIVE_EVERY_MS, INPUT_PORT, WANTS_NOTHING, type FromFrame, type ToFrame } from './messages'
 import { shareTouches } from './share-touches'
 import { takeKey } from './take-key'
 

@@ -8,7 +8,14 @@ const TOUCH_TYPES = {
   touchend: 'pointerup',
   touchcancel: 'pointercancel',
 } as const
-const MOUSE_COPIED = ['pointerdown', 'pointermove', 'pointerup', 'pointercancel', 'wheel', 'contextmenu']
+const MOUSE_COPIED = [
+  'pointerdown',
+  'pointermove',
+  'pointerup',
+  'pointercancel',
+  'wheel',
+  'contextmenu',
+]
 const MOUSE_EFFECTS = ['mousedown', 'mousemove', 'mouseup', 'click', 'auxclick', 'dblclick']
 const BROWSER_GESTURES = ['contextmenu', 'selectstart', 'dragstart']
 const WON_BY_GESTURE = ['click', 'selectstart', 'dragstart']

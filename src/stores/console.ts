@@ -1,0 +1,46 @@
+// What the presenter has open on their own screen during a show. None of it reaches the output.
+import { create } from 'zustand'
+import { dispatch, useShow } from './show'
+
+export type Panel = 'tools' | 'slides' | 'timer' | 'end' | 'keypad'
+
+interface ConsoleState {
+  panel: Panel | null
+  /** The next drag on the slide draws a highlight. */
+  drawing: boolean
+  /** An index into the sizes of the notes. It lasts from show to show. */
+  notesStep: number
+}
+
+export const useConsole = create<ConsoleState>(() => ({
+  panel: null,
+  drawing: false,
+  notesStep: 0,
+}))
+
+export function closePanel(): void {
+  useConsole.setState({ panel: null })
+}
+
+export function togglePanel(wanted: Panel): void {
+  useConsole.setState(({ panel }) => ({ panel: panel === wanted ? null : wanted }))
+}
+
+export function stopDrawing(): void {
+  useConsole.setState({ drawing: false })
+}
+
+/** The laser and the highlight both take the finger, so one puts the other away. */
+export function toggleLaser(): void {
+  stopDrawing()
+  dispatch({ action: 'laser' })
+}
+
+/** Clears the highlight that is on, or else waits for one to be dragged out. */
+export function toggleHighlight(): void {
+  const { show } = useShow.getState()
+  const isOn = useConsole.getState().drawing || Boolean(show?.highlight)
+  if (isOn) dispatch({ action: 'highlight', rect: null })
+  else if (show?.laserOn) dispatch({ action: 'laser' })
+  useConsole.setState({ drawing: !isOn })
+}
