@@ -1,5 +1,4 @@
 // The providers around the routes.
-import { NavigationContainer } from '@react-navigation/native'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import type { ReactElement } from 'react'
@@ -11,6 +10,7 @@ import { LayerHost } from '@/components/primitives/Layer'
 import { ToastHost } from '@/components/primitives/ToastHost'
 import { queryClient } from '@/data/query-client'
 import { fontFiles } from '@/tokens/fonts'
+import { GuardedNavigation } from './GuardedNavigation'
 import { Routes } from './Routes'
 
 export function App(): ReactElement | null {
@@ -21,12 +21,12 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <NavigationContainer>
+            <GuardedNavigation>
               <LayerHost>
                 <Routes />
               </LayerHost>
               <ToastHost />
-            </NavigationContainer>
+            </GuardedNavigation>
             <OutputHost />
           </QueryClientProvider>
         </KeyboardProvider>

@@ -30,7 +30,16 @@ export function endShow(): void {
   void session?.end()
   session = null
   laserPoint.set(null)
-  useShow.setState({ show: null })
+  useShow.setState({ show: null, interrupted: false })
+}
+
+/** Keeps the show, and its hold on the display, when the screen that ran it is lost. */
+export function interruptShow(): void {
+  if (session) useShow.setState({ interrupted: true })
+}
+
+export function resumeShow(): void {
+  useShow.setState({ interrupted: false })
 }
 
 export function dispatch(event: ShowAction): void {

@@ -2,7 +2,7 @@
 import type { FitMode } from '@/types/deck'
 import type { Point, Rect, Size } from '@/types/geometry'
 import type { Zoom } from '@/types/stage'
-import { contains, intersect, nest, relativeTo, WHOLE } from './rect'
+import { clamp, contains, intersect, nest, relativeTo, WHOLE } from './rect'
 
 export interface Framing {
   /** The frame's width over its height. */
@@ -23,7 +23,10 @@ export interface SlidePlacement {
 
 function magnify(rect: Rect, zoom: Zoom | null | undefined): Rect {
   if (!zoom) return rect
-  const { x, y, scale } = zoom
+  const { scale } = zoom
+  // From a point on the black beside the slide, the slide would grow away out of the frame.
+  const x = clamp(zoom.x, rect.x, rect.x + rect.w)
+  const y = clamp(zoom.y, rect.y, rect.y + rect.h)
   return nest(rect, { x: x * (1 - scale), y: y * (1 - scale), w: scale, h: scale })
 }
 

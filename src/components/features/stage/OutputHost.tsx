@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { displayWindow } from '@/platform/output-display'
 import { useOutput } from '@/stores/output'
-import { dispatch } from '@/stores/show'
+import { dispatch, useShow } from '@/stores/show'
 import { reportFailure } from '@/stores/toasts'
 import { ErrorBoundary } from './ErrorBoundary'
 import { LaserDot } from './LaserDot'
@@ -11,6 +11,7 @@ import { Stage } from './Stage'
 
 export function OutputHost(): ReactElement | null {
   const { display, slideState } = useOutput()
+  const interrupted = useShow((store) => store.interrupted)
   if (!display) return null
   const { size, pixelRatio } = display
   return (
@@ -20,7 +21,7 @@ export function OutputHost(): ReactElement | null {
           resetKey={slideState?.current.id}
           onError={reportFailure('This slide could not be drawn on the display')}
         >
-          {slideState && (
+          {slideState && !interrupted && (
             <Stage
               state={slideState}
               size={size}

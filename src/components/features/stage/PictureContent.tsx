@@ -1,9 +1,78 @@
-// A still picture on a stage.
-import type { ReactElement } from 'react'
+// A still picture on a stage. Where it would be stretched, a sharper drawing of that part lies on it.
+import { Image, type ImageProps } from 'expo-image'
+import { useLayoutEffect, useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { usePicture } from '@/hooks/usePicture'
+import { boxStyle } from '@/lib/geometry/rect'
+import { output } from '@/tokens/theme'
 import type { PictureSource } from '@/types/picture'
-import { Placeholder } from './Placeholder'
 import type { ContentProps } from './types'
 
-export function PictureContent({ size }: ContentProps & { source: PictureSource }): ReactElement {
-  return <Placeholder size={size} />
+/** A crop that keeps less of the width than this is too blurred to show before its own drawing. */
+const CLOSE_CROP = 0.75
+
+const IMAGE: ImageProps = {
+  contentFit: 'fill',
+  loading: 'eager',
+  draggable: false,
+  accessibilityLabel: '',
+  // The stage itself keeps the neighbours, so a cache would only grow.
+  cachePolicy: 'none',
+  // Or every change of size would decode the file again.
+  allowDownscaling: false,
 }
+
+export function PictureContent(props: ContentProps & { source: PictureSource }): ReactElement {
+  const { source, placement, size, active, role, onStatus } = props
+  const region = placement.visible
+  const urgency = active ? 'shown' : 'next'
+  const whole = usePicture(source, 'full', urgency)
+  const sharp = usePicture(
+    source,
+    { region, width: region.w * size.width * role.pixelRatio },
+    urgency,
+  )
+  const uri = whole.picture?.uri
+  const detail = sharp.picture?.uri === uri ? null : sharp.picture
+
+  const [loadedUri, setLoadedUri] = useState<string>()
+  const [brokenUri, setBrokenUri] = useState<string>()
+  const [detailDone, setDetailDone] = useState(false)
+  const [wasReady, setWasReady] = useState(false)
+  const sharpEnough =
+    region.w > CLOSE_CROP || detailDone || sharp.error !== null || (sharp.settled && !detail)
+  const ready = !!uri && uri === loadedUri && (wasReady || sharpEnough)
+  const failed = !ready && (whole.error !== null || (!!uri && uri === brokenUri))
+  if (ready && !wasReady) setWasReady(true)
+
+  useLayoutEffect(
+    () => onStatus(ready ? 'ready' : failed ? 'failed' : 'loading'),
+    [ready, failed, onStatus],
+  )
+
+  return (
+    <>
+      {uri && (
+        <Image
+          {...IMAGE}
+          source={uri}
+          style={[size, uri === loadedUri && styles.paper]}
+          onLoad={() => setLoadedUri(uri)}
+          onError={() => setBrokenUri(uri)}
+        />
+      )}
+      {detail && (
+        <Image
+          {...IMAGE}
+          key={detail.uri}
+          source={detail.uri}
+          style={boxStyle(detail.region, size)}
+          onLoadEnd={() => setDetailDone(true)}
+        />
+      )}
+    </>
+  )
+}
+
+// Shows through the transparent parts of an image.
+const styles = StyleSheet.create({ paper: { backgroundColor: output.page } })

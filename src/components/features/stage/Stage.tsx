@@ -1,5 +1,5 @@
 // The one stage: it draws a slide in a frame, for the output, the phone, the preview and the tools.
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { frameSize } from '@/lib/geometry/frame'
 import { output } from '@/tokens/theme'
@@ -37,6 +37,12 @@ export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): R
       return changed
     })
   }, [])
+
+  const { onReport } = role
+  const hasFailed = statuses.get(current.id) === 'failed'
+  useEffect(() => {
+    if (hasFailed) onReport?.({ action: 'loadFailed', id: current.id })
+  }, [hasFailed, current.id, onReport])
 
   // Sorted by id, so that React never moves a layer's view: a web view that is moved reloads.
   const byId = new Map([...neighbours, shown ?? current, current].map((layer) => [layer.id, layer]))
