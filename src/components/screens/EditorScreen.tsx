@@ -1,6 +1,7 @@
 // One presentation: its slides, and the ways to add to it and to show it.
 import { useEffect, type ReactElement } from 'react'
 import { AddSlideSheet } from '@/components/features/deck/AddSlideSheet'
+import { ImportStatus } from '@/components/features/import/ImportStatus'
 import { Action } from '@/components/primitives/Action'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { ListHeading } from '@/components/primitives/ListHeading'
@@ -39,6 +40,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
             <ListHeading title={deck.title} detail={countOf(deck.slideIds.length, 'slide')}>
               {deck.slideIds.length > 0 && <Action label="Add slide" icon="plus" onPress={add} />}
             </ListHeading>
+            <ImportStatus presentationId={presentationId} />
             {deck.slideIds.length > 0 ? (
               <SlideList deck={deck} />
             ) : (

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { MenuSheet } from '@/components/primitives/MenuSheet'
+import { addFiles } from '@/stores/import/add-files'
 import type { Placement } from '@/types/routes'
 
 interface Props {
@@ -21,6 +22,30 @@ export function AddSlideSheet({ placement, ...sheet }: Props): ReactElement {
           icon: 'globe',
           detail: 'A live page that you can click and type in',
           onPress: () => navigation.navigate('Browser', { placement }),
+        },
+        {
+          label: 'Image',
+          icon: 'image',
+          detail: 'Photos and pictures',
+          onPress: () => addFiles('image', placement),
+        },
+        {
+          label: 'Video',
+          icon: 'film',
+          detail: 'A clip to play on the output',
+          onPress: () => addFiles('video', placement),
+        },
+        {
+          label: 'PDF',
+          icon: 'file-text',
+          detail: 'One slide for each page, with its notes',
+          onPress: () => addFiles('pdf', placement),
+        },
+        {
+          label: 'Presentation file',
+          icon: 'layers',
+          detail: 'PowerPoint or Keynote, without animations',
+          onPress: () => addFiles('deck', placement),
         },
         {
           label: 'From bookmark',

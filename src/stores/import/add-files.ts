@@ -1,0 +1,23 @@
+// The Editor's way in: pick files of one kind and import them.
+import { documents } from '@/platform/documents'
+import { picker } from '@/platform/picker'
+import { reportFailure } from '@/stores/toasts'
+import type { Placement } from '@/types/routes'
+import { importPdf } from './pdf'
+import { queueImports } from './queue'
+import type { Importer } from './types'
+
+export type SlideFileKind = 'pdf' | 'deck' | 'image' | 'video'
+
+const IMPORTERS: Partial<Record<SlideFileKind, Importer>> = {
+  pdf: importPdf,
+}
+
+export function addFiles(kind: SlideFileKind, placement: Placement): void {
+  // The engine starts while the user is still choosing.
+  if (kind === 'pdf') documents.warm()
+  picker
+    .pick(kind, { multiple: true })
+    .then((picked) => queueImports(picked, IMPORTERS[kind] ?? importPdf, placement))
+    .catch(reportFailure('The files could not be opened'))
+}

@@ -1,0 +1,154 @@
+// One file's import. However it ends, it leaves all of its slides or none, and no unused file.
+import { repository } from '@/data/repository'
+import { newFilePath, removeStoredFiles } from '@/data/stored-files'
+import type { Tables } from '@/data/types'
+import { describeError } from '@/lib/errors'
+import { files } from '@/platform/files'
+import type { PickedFile } from '@/platform/files/types'
+import { picker } from '@/platform/picker'
+import { endJob, updateJob, type ImportJob, type ImportNotice } from './state'
+import type { Importer, ImportTask } from './types'
+
+/** Where the files that were picked together go. */
+export interface Destination {
+  presentationId: string
+  /** Slides go after the last of these that still exists, or else at the end. */
+  anchors: string[]
+}
+
+export interface PreparedJob {
+  card: ImportJob
+  /** Waits for `turn`, and resolves when the next file may start. It never rejects. */
+  run(turn: Promise<void>): Promise<void>
+}
+
+let lastId = 0
+
+export function prepareJob(file: PickedFile, importer: Importer, to: Destination): PreparedJob {
+  const id = ++lastId
+  const { presentationId } = to
+  const abort = new AbortController()
+  const { signal } = abort
+  const aborted = new Promise<void>((resolve) => signal.addEventListener('abort', () => resolve()))
+  const madeFiles: string[] = []
+  const sentences: string[] = []
+  let addedIds: string[] = []
+  let passTurn = (): void => {}
+
+  function cancel(): void {
+    updateJob(id, { progress: { label: 'Cancelling…', share: 0 }, question: null, cancel: null })
+    abort.abort()
+  }
+
+  function stopIfCancelled(): void {
+    if (signal.aborted) throw new Error('The import was cancelled.')
+  }
+
+  async function write<Result>(change: (tables: Tables) => Promise<Result>): Promise<Result> {
+    const result = await repository.transaction(async (tables) => {
+      if (!(await tables.presentations.get(presentationId))) cancel()
+      stopIfCancelled()
+      return change(tables)
+    })
+    passTurn()
+    return result
+  }
+
+  const task: ImportTask = {
+    presentationId,
+    signal,
+
+    progress(label, share = 0) {
+      stopIfCancelled()
+      updateJob(id, { progress: { label, share } })
+    },
+
+    newFile(extension) {
+      stopIfCancelled()
+      const path = newFilePath(extension)
+      madeFiles.push(path)
+      return path
+    },
+
+    async copyIn(extension) {
+      task.progress('Copying…')
+      const path = task.newFile(extension)
+      await files.copyIn(file, path)
+      if ((await files.size(path)) === null) throw new Error('This file is empty.')
+      stopIfCancelled()
+      return path
+    },
+
+    async ask<Answer>(question: Parameters<typeof task.ask<Answer>>[0]) {
+      task.progress('Waiting for your answer')
+      const answer = new Promise<Answer>((give) => updateJob(id, { question: question(give) }))
+      await Promise.race([answer, aborted])
+      stopIfCancelled()
+      updateJob(id, { question: null })
+      return answer
+    },
+
+    async addSlides(slides, document) {
+      const added = await write(async (tables) => {
+        const docId = document ? await tables.documents.add(document) : null
+        const afterSlideId = (await tables.slides.getMany(to.anchors)).at(-1)?.id
+        const rows = slides.map((slide) => ({ ...slide, docId }))
+        return { docId, slideIds: await tables.slides.add({ presentationId, afterSlideId }, rows) }
+      })
+      addedIds = added.slideIds
+      if (to.anchors.length > 0) to.anchors.push(...addedIds.slice(-1))
+      stopIfCancelled()
+      return added
+    },
+
+    commit(change) {
+      updateJob(id, { cancel: null })
+      return write(change)
+    },
+
+    notify: (text) => void sentences.push(text),
+  }
+
+  async function work(turn: Promise<void>): Promise<ImportNotice['tone'] | null> {
+    try {
+      await Promise.race([turn, aborted])
+      stopIfCancelled()
+      await importer(file, task)
+    } catch (error) {
+      if (!signal.aborted) throw error
+    } finally {
+      updateJob(id, { cancel: null })
+    }
+    if (!signal.aborted) return sentences.length > 0 ? 'info' : null
+    await repository.transaction(async ({ slides }) => {
+      for (const slideId of addedIds) await slides.remove(slideId)
+    })
+    return null
+  }
+
+  async function removeUnusedFiles(): Promise<void> {
+    const used = new Set(await repository.files.used())
+    await removeStoredFiles(madeFiles.filter((path) => !used.has(path)))
+  }
+
+  async function finish(turn: Promise<void>): Promise<void> {
+    const tone = await work(turn).catch((error: unknown) => {
+      // What was said of slides that never arrived is not true.
+      if (addedIds.length === 0) sentences.length = 0
+      sentences.push(describeError(error))
+      return 'error' as const
+    })
+    // What cannot be removed now is swept at the next start.
+    await Promise.allSettled([removeUnusedFiles(), picker.release(file)])
+    endJob(id, tone && { id, presentationId, fileName: file.name, text: sentences.join(' '), tone })
+  }
+
+  const progress = { label: 'Waiting…', share: 0 }
+  return {
+    card: { id, presentationId, fileName: file.name, progress, question: null, cancel },
+    async run(turn) {
+      const passed = new Promise<void>((resolve) => (passTurn = resolve))
+      await Promise.all([turn, Promise.race([passed, finish(turn)])])
+    },
+  }
+}
