@@ -1,6 +1,6 @@
 // Drawing, moving and resizing a crop or a highlight. Every result lies inside the content and is
 // at least the least size.
-import { clamp } from '@/lib/geometry/rect'
+import { clamp, WHOLE } from '@/lib/geometry/rect'
 import type { Point, Rect, Size } from '@/types/geometry'
 
 /** The least width and height, as a fraction of the content. */
@@ -40,7 +40,7 @@ function sides(wanted: Sides, room: Sides, lock: Lock): Sides {
   return { w: Math.min(w, 1), h: clamp(w / lock, MIN_SIDE, 1) }
 }
 
-export function moveRect(rect: Rect, by: Point): Rect {
+function moveRect(rect: Rect, by: Point): Rect {
   return { ...rect, x: clamp(rect.x + by.x, 0, 1 - rect.w), y: clamp(rect.y + by.y, 0, 1 - rect.h) }
 }
 
@@ -59,21 +59,20 @@ export function spanRect(from: Point, to: Point, lock: Lock): Rect {
   return inside({ x: start.x - (leftward ? w : 0), y: start.y - (upward ? h : 0), w, h })
 }
 
-/** Grows or shrinks about the centre. */
-export function resizeRect(rect: Rect, by: Sides, lock: Lock): Rect {
-  // Under a lock either side leads, and the other follows.
-  const wanted =
-    lock === null
-      ? { w: rect.w + by.w, h: rect.h + by.h }
-      : { w: rect.w + by.w + by.h * lock, h: 0 }
-  const { w, h } = sides(wanted, { w: 1, h: 1 }, lock)
+/** Sets one measure. Under a lock the other side follows. */
+export function setMeasure(rect: Rect, measure: keyof Rect, value: number, lock: Lock): Rect {
+  if (measure === 'x' || measure === 'y') return inside({ ...rect, [measure]: value })
+  const wanted = { ...(lock === null ? rect : { w: 0, h: 0 }), [measure]: value }
+  return inside({ ...rect, ...sides(wanted, WHOLE, lock) })
+}
+
+/** The locked shape around the same centre, covering as much as before where it can. */
+export function reshapeRect(rect: Rect, lock: Lock): Rect {
+  const { w, h } = sides(rect, WHOLE, lock)
   return inside({ x: rect.x + (rect.w - w) / 2, y: rect.y + (rect.h - h) / 2, w, h })
 }
 
-/** The same width and centre, in the locked shape. */
-export const reshapeRect = (rect: Rect, lock: Lock): Rect => resizeRect(rect, { w: 0, h: 0 }, lock)
-
-export function cornerOf(rect: Rect, corner: Point): Point {
+function cornerOf(rect: Rect, corner: Point): Point {
   return { x: rect.x + corner.x * rect.w, y: rect.y + corner.y * rect.h }
 }
 
@@ -82,11 +81,12 @@ export function cornerOf(rect: Rect, corner: Point): Point {
  * moves from inside, and draws anew from outside.
  */
 export function dragRect(
-  rect: Rect,
+  rect: Rect | null,
   drag: { from: Point; to: Point; reach: Point },
   lock: Lock,
 ): Rect {
   const { from, to, reach } = drag
+  if (!rect) return spanRect(from, to, lock)
   const by = { x: to.x - from.x, y: to.y - from.y }
   const within = { x: (from.x - rect.x) / rect.w, y: (from.y - rect.y) / rect.h }
   const corner = { x: within.x < 0.5 ? 0 : 1, y: within.y < 0.5 ? 0 : 1 }
