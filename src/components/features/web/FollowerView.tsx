@@ -1,0 +1,51 @@
+// The output's view of a page: the stream, kept ready, and a live view while one matches.
+import { useLayoutEffect, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { LiveView } from '@/lib/mirror/decision'
+import type { Boot } from '@/lib/mirror/wire'
+import { WebSurface } from '@/platform/web-view'
+import { page, usePage } from '@/stores/pages'
+import { ReplicaView, type PageViewProps } from './ReplicaView'
+import { useBridge } from './useBridge'
+
+export function FollowerView(props: PageViewProps): ReactElement {
+  const { relay } = page(props.pageId)
+  const { live, shown, seed } = usePage(props.pageId)
+
+  useLayoutEffect(() => {
+    relay.happen({ type: 'plugged', plugged: true })
+    return () => relay.happen({ type: 'plugged', plugged: false })
+  }, [relay])
+
+  // The stream stays painted under the live view, so taking that away shows no gap.
+  return (
+    <View pointerEvents="none">
+      <ReplicaView {...props} use="output" />
+      {live && (
+        <View style={[StyleSheet.absoluteFill, { opacity: shown === 'live' ? 1 : 0 }]}>
+          <LiveSurface key={live.load} {...props} live={live} seed={seed} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+function LiveSurface(props: PageViewProps & { live: LiveView; seed: number }): ReactElement {
+  const { pageId, viewport, scale, live, seed } = props
+  const { relay } = page(pageId)
+  const { surface, post, onMessage } = useBridge((text, frame) => relay.hearFollower(text, frame))
+  useLayoutEffect(() => relay.addFollower(post), [relay, post])
+
+  return (
+    <WebSurface
+      ref={surface}
+      source={{ url: live.address }}
+      viewport={viewport}
+      scale={scale}
+      boot={JSON.stringify({ role: 'follower', seed, hasMedia: live.hasMedia } satisfies Boot)}
+      interactive={false}
+      onMessage={onMessage}
+      onFailure={() => relay.happen({ type: 'unsafe' })}
+    />
+  )
+}
