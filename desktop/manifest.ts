@@ -14,20 +14,42 @@ export const EXTENSION_ID = createHash('sha256')
 
 export const APP_URL = `chrome-extension://${EXTENSION_ID}/index.html`
 
+/** What the app needs of the browser, whoever starts it. */
+export const BROWSER_FLAGS = [
+  '--autoplay-policy=no-user-gesture-required',
+  // Lets this extension edit a response before it is used, which is how one frame gets to show a
+  // site that forbids framing while every other frame stays refused.
+  `--allowlisted-extension-id=${EXTENSION_ID}`,
+  // Snapshots are taken through the debugger API, whose banner would show on the output too.
+  '--silent-debugger-extension-api',
+]
+
+/** These scripts return at once in a document that is not in one of the app's views. */
+const EVERY_DOCUMENT = {
+  matches: ['http://*/*', 'https://*/*'],
+  all_frames: true,
+  match_origin_as_fallback: true,
+  run_at: 'document_start' as const,
+}
+
 export const manifest: chrome.runtime.ManifestV3 = {
   manifest_version: 3,
   name: 'Web Presentation',
   version,
   key: KEY,
-  permissions: ['unlimitedStorage', 'system.display'],
+  permissions: [
+    'cookies',
+    'debugger',
+    'webNavigation',
+    'webRequest',
+    'webRequestBlocking',
+    'unlimitedStorage',
+    'system.display',
+  ],
+  host_permissions: ['<all_urls>'],
   content_scripts: [
-    {
-      js: ['scripts/input.js'],
-      matches: ['http://*/*', 'https://*/*'],
-      all_frames: true,
-      match_origin_as_fallback: true,
-      run_at: 'document_start',
-    },
+    { ...EVERY_DOCUMENT, js: ['scripts/input.js', 'scripts/relay.js'] },
+    { ...EVERY_DOCUMENT, js: ['scripts/page.js'], world: 'MAIN' },
   ],
   content_security_policy: {
     extension_pages: "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'",

@@ -5,7 +5,7 @@ import path from 'node:path'
 import { chromium, type BrowserContext, type Page } from '@playwright/test'
 import { findBrowser } from '../../desktop/browser'
 import { ensureBuilt } from '../../desktop/build'
-import { APP_URL } from '../../desktop/manifest'
+import { APP_URL, BROWSER_FLAGS } from '../../desktop/manifest'
 
 export const PHONE = { width: 390, height: 844 }
 
@@ -39,7 +39,7 @@ export async function launchApp({
     ignoreDefaultArgs: ['--disable-extensions'],
     args: [
       `--load-extension=${extension}`,
-      '--autoplay-policy=no-user-gesture-required',
+      ...BROWSER_FLAGS,
       '--disable-quic',
       '--disable-sync',
       '--host-resolver-rules=MAP localhost 127.0.0.1, MAP *.localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

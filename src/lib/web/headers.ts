@@ -1,0 +1,40 @@
+// Reads and edits the response headers of a page that a view shows.
+export interface Header {
+  name: string
+  value?: string
+}
+
+const SHOWN_TYPES =
+  /^(text\/(html|plain|xml|css|javascript|markdown)|(image|video|audio)\/|application\/(json|xml|javascript|[\w.-]+\+(json|xml))|multipart\/x-mixed-replace)/i
+
+function valueOf(headers: Header[], name: string): string | undefined {
+  return headers.find((header) => header.name.toLowerCase() === name)?.value?.trim()
+}
+
+/** One header may hold several policies, split by commas, of directives split by semicolons. */
+function withoutFrameAncestors(policies: string): string {
+  return policies.replace(/(^|[;,])\s*frame-ancestors(?=[\s;,]|$)[^;,]*/gi, '$1')
+}
+
+/** Lifts a page's refusal to be framed, and leaves the rest of its policy in force. */
+export function allowFraming(headers: Header[]): Header[] {
+  return headers
+    .filter(({ name }) => name.toLowerCase() !== 'x-frame-options')
+    .map(({ name, value = '' }) => ({
+      name,
+      value: /^content-security-policy(-report-only)?$/i.test(name)
+        ? withoutFrameAncestors(value)
+        : value,
+    }))
+}
+
+/** True for what a browser would save or hand to another viewer. */
+export function isFile(headers: Header[]): boolean {
+  if (/^attachment/i.test(valueOf(headers, 'content-disposition') ?? '')) return true
+  const type = valueOf(headers, 'content-type')
+  return !!type && !SHOWN_TYPES.test(type)
+}
+
+export function withoutCookies(headers: Header[]): Header[] {
+  return headers.filter(({ name }) => name.toLowerCase() !== 'set-cookie')
+}

@@ -1,0 +1,4 @@
+// Runs at the start of every document in the app's views.
+import { connect } from './surface'
+
+connect()

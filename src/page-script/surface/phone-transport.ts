@@ -1,0 +1,31 @@
+// The line to the app in a phone's web view.
+import { PHONE_GLOBAL, type Greeting } from '@/lib/web/wire'
+import type { Transport } from './types'
+
+interface PhoneWindow {
+  [PHONE_GLOBAL]?: Greeting & { receive?: (wire: string) => void }
+  ReactNativeWebView?: { postMessage(message: string): void }
+}
+
+export function phoneTransport(): Transport | null {
+  const phone = window as PhoneWindow
+  const inbox = phone[PHONE_GLOBAL]
+  if (!inbox) return null
+  const nested = window !== window.top
+  const confirm = window.confirm.bind(window)
+  const prompt = window.prompt.bind(window)
+  return {
+    boot: inbox.boot,
+    interactive: inbox.interactive,
+    nested,
+    write(wire) {
+      if (!nested) phone.ReactNativeWebView?.postMessage(wire)
+    },
+    listen: (listener) => void (inbox.receive = listener),
+    dialog(text, input) {
+      if (input !== null) return prompt(text, input)
+      return confirm(text) ? '' : null
+    },
+    open: (url) => void (window.top!.location.href = url),
+  }
+}

@@ -1,0 +1,62 @@
+// The ports to the documents inside one iframe. The browser names each sender's window, so no page
+// can speak for another view or for another frame.
+import { HELLO } from '@/lib/web/wire'
+
+export interface PortListeners {
+  /** The top document has reported in. */
+  onHello(): void
+  onWire(wire: unknown, frame: string): void
+}
+
+export interface Ports {
+  /** With no `frame`, writes to all. */
+  write(wire: string, frame?: string): void
+  close(): void
+}
+
+/** Null for a window outside `root`, and for one in a shadow tree, which has no index. */
+function pathOf(frame: Window | null, root: Window | null): number[] | null {
+  if (frame === root) return []
+  if (!frame?.parent || frame.parent === frame) return null
+  const { parent } = frame
+  const above = pathOf(parent, root)
+  for (let index = 0; above && index < parent.length; index++) {
+    if (parent[index] === frame) return [...above, index]
+  }
+  return null
+}
+
+export function openPorts(element: HTMLIFrameElement, listeners: PortListeners): Ports {
+  const host = element.ownerDocument.defaultView!
+  const ports = new Map<Window, MessagePort>()
+  const nameOf = (frame: Window) => pathOf(frame, element.contentWindow)?.join('.')
+
+  function onMessage({ source, data, ports: [port] }: MessageEvent): void {
+    const sender = source as Window | null
+    if (data !== HELLO || !port || !sender || nameOf(sender) === undefined) return
+    for (const [frame, old] of ports) {
+      if (frame !== sender && !frame.closed) continue
+      old.close()
+      ports.delete(frame)
+    }
+    ports.set(sender, port)
+    port.onmessage = (event) => {
+      const name = nameOf(sender)
+      if (name !== undefined) listeners.onWire(event.data, name)
+    }
+    if (sender === element.contentWindow) listeners.onHello()
+  }
+
+  host.addEventListener('message', onMessage)
+  return {
+    write(wire, name) {
+      for (const [frame, port] of ports) {
+        if (name === undefined || name === nameOf(frame)) port.postMessage(wire)
+      }
+    },
+    close() {
+      host.removeEventListener('message', onMessage)
+      for (const port of ports.values()) port.close()
+    },
+  }
+}

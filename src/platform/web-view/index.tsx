@@ -1,0 +1,1 @@
+export { WebSurface } from './index.web'
