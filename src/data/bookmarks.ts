@@ -14,6 +14,11 @@ export function bookmarkTable({ sql, newId, now, changed }: TableContext): Bookm
       )
     },
 
+    async count() {
+      const [row] = await sql.all<{ count: number }>('SELECT count(*) AS count FROM bookmarks')
+      return row?.count ?? 0
+    },
+
     add(bookmarks) {
       const importedAt = now()
       const rows = bookmarks.map(({ title, url, folder }) => ({

@@ -60,6 +60,7 @@ export interface DocumentTable {
 export interface BookmarkTable {
   /** In import order; `search` matches title, address or folder. */
   list(query?: { search?: string; offset?: number; limit?: number }): Promise<Bookmark[]>
+  count(): Promise<number>
   /** Skips those whose address and folder are already there. Returns how many were added. */
   add(bookmarks: readonly NewBookmark[]): Promise<number>
   remove(id: string): Promise<void>

@@ -2,7 +2,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { BookmarksScreen } from '@/components/screens/BookmarksScreen'
 import { EditorScreen } from '@/components/screens/EditorScreen'
+import { ImportBookmarksScreen } from '@/components/screens/ImportBookmarksScreen'
+import { PickBookmarkScreen } from '@/components/screens/PickBookmarkScreen'
 import { LibraryScreen } from '@/components/screens/LibraryScreen'
 import { OutputFormatScreen } from '@/components/screens/OutputFormatScreen'
 import { SlideDetailScreen } from '@/components/screens/SlideDetailScreen'
@@ -24,6 +27,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
     </Tab.Navigator>
   )
 }
@@ -33,6 +37,8 @@ export function Routes(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="PickBookmark" component={PickBookmarkScreen} />
+      <Stack.Screen name="ImportBookmarks" component={ImportBookmarksScreen} />
       <Stack.Screen name="SlideDetail" component={SlideDetailScreen} />
       <Stack.Screen name="OutputFormat" component={OutputFormatScreen} />
       <Stack.Screen name="Present" component={PresentScreen} options={PRESENTING} />

@@ -37,7 +37,15 @@ export const files: FileStore = {
     return new Uint8Array(await part.arrayBuffer())
   },
 
-  readPickedText: async (source) => (await blobOf(source)).text(),
+  async readPickedText(source) {
+    // Unlike `Blob.text`, a reader follows a UTF-16 byte-order mark.
+    const reader = new FileReader()
+    reader.readAsText(await blobOf(source))
+    return new Promise((resolve, reject) => {
+      reader.onload = () => resolve(reader.result as string)
+      reader.onerror = () => reject(reader.error)
+    })
+  },
 
   async size(path) {
     const size = (await unlessMissing(readBlob(path)))?.size || null
