@@ -70,5 +70,17 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['jest/**', '**/*.jest.*'], languageOptions: { globals: globals.jest } },
+  {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"]',
+          message: 'Await it, or a failing property passes its test.',
+        },
+      ],
+    },
+  },
   ...tierRules,
 ])
