@@ -4,6 +4,8 @@ export const LIMITS = {
   notesLength: 10_000,
   presetNameLength: 40,
   documentPages: 300,
+  /** The desktop decodes a whole picture before it scales it down: this many take 1 GB. */
+  imageMegapixels: 256,
 } as const
 
 /** The longer side, in pixels, of a stored thumbnail. */

@@ -2,6 +2,7 @@
 import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { createVideoPlayer, type VideoPlayer } from 'expo-video'
+import { Image } from 'react-native'
 import { fileAt, fileToWrite } from '@/platform/files'
 import type { Size } from '@/types/geometry'
 import { pixelBox } from './pixel-box'
@@ -41,6 +42,7 @@ function untilLoaded(player: VideoPlayer): Promise<void> {
 }
 
 export const media: Media = {
+  measureImage: (file) => Image.getSize(fileAt(file).uri),
   copyImage: (file, copy) => save(fileAt(file).uri, copy),
 
   async copyFirstFrame(file, copy) {

@@ -5,9 +5,6 @@ import type { Size } from '@/types/geometry'
 import { pixelBox } from './pixel-box'
 import { JPEG_QUALITY, type Media, type PictureCopy } from './types'
 
-/** Chromium decodes a whole picture before it scales it: this many pixels take about 1 GB. */
-const MAX_PIXELS = 256_000_000
-
 async function save(source: ImageBitmapSource, natural: Size, copy: PictureCopy): Promise<Size> {
   const scale = Math.min(1, copy.maxSide / Math.max(natural.width, natural.height))
   const bitmap = await createImageBitmap(source, {
@@ -36,15 +33,15 @@ async function load(
   })
 }
 
+async function measureImage(file: string): Promise<Size> {
+  const image = new Image()
+  await load(image, 'load', file)
+  return { width: image.naturalWidth, height: image.naturalHeight }
+}
+
 export const media: Media = {
-  async copyImage(file, copy) {
-    // Loading reads the size, upright, and decodes nothing.
-    const image = new Image()
-    await load(image, 'load', file)
-    const size = { width: image.naturalWidth, height: image.naturalHeight }
-    if (size.width * size.height > MAX_PIXELS) throw new Error('The picture is too large')
-    return save(await readBlob(file), size, copy)
-  },
+  measureImage,
+  copyImage: async (file, copy) => save(await readBlob(file), await measureImage(file), copy),
 
   async copyFirstFrame(file, copy) {
     const video = document.createElement('video')

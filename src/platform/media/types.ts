@@ -12,6 +12,8 @@ export const JPEG_QUALITY = 0.9
 
 /** Reads images and videos in app storage. Each call rejects when the file cannot be shown. */
 export interface Media {
+  /** An image's size in pixels when upright, read without decoding it. */
+  measureImage(file: string): Promise<Size>
   /** Writes an upright copy, and gives the copy's size. */
   copyImage(file: string, copy: PictureCopy): Promise<Size>
   /** The same for a video's first frame. */

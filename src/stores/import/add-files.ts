@@ -3,6 +3,7 @@ import { documents } from '@/platform/documents'
 import { picker } from '@/platform/picker'
 import { reportFailure } from '@/stores/toasts'
 import type { Placement } from '@/types/routes'
+import { importImage, importVideo } from './media'
 import { importPdf } from './pdf'
 import { queueImports } from './queue'
 import type { Importer } from './types'
@@ -11,6 +12,8 @@ export type SlideFileKind = 'pdf' | 'deck' | 'image' | 'video'
 
 const IMPORTERS: Partial<Record<SlideFileKind, Importer>> = {
   pdf: importPdf,
+  image: importImage,
+  video: importVideo,
 }
 
 export function addFiles(kind: SlideFileKind, placement: Placement): void {
