@@ -5,6 +5,7 @@ import type { ShowStart } from '@/lib/show/moves'
 import type { Show, ShowAction } from '@/lib/show/types'
 import { laserPoint } from './laser'
 import { outputDisplay } from './output'
+import { actOnPage, retryOnEntry, watchPages } from './show-pages'
 import { openShowSession, type ShowSession } from './show-session'
 
 interface ShowStore {
@@ -22,7 +23,11 @@ export function startShow(start: ShowStart): void {
   session = openShowSession(start, {
     output: outputDisplay,
     repository,
-    onChange: (show) => useShow.setState({ show }),
+    onChange(show) {
+      const before = useShow.getState().show
+      useShow.setState({ show })
+      retryOnEntry(before, show)
+    },
   })
 }
 
@@ -47,5 +52,7 @@ export function dispatch(event: ShowAction): void {
   if (!show) return
   if (event.action === 'point') return laserPoint.set({ x: event.x, y: event.y })
   if (event.action === 'pointEnd' || event.action === 'laser') laserPoint.set(null)
-  session?.dispatch(event)
+  if (!actOnPage(show, event)) session?.dispatch(event)
 }
+
+watchPages(dispatch)

@@ -3,7 +3,6 @@ import { clamp } from '@/lib/geometry/rect'
 import type { Presentation, Slide } from '@/types/deck'
 import type { Point } from '@/types/geometry'
 import { currentSlide, linkAt, linkedIndex } from './selectors'
-import { neighbourSlides } from './slide-state'
 import { NO_TOOLS, withEntryTools } from './tools'
 import type { Show, ShowSettings } from './types'
 
@@ -19,11 +18,8 @@ export interface ShowStart {
 function enter(show: Show, index: number): Show {
   const moved: Show = { ...show, index, link: null, failed: false, videoTake: 0 }
   const slide = currentSlide(moved)
-  // A page that is no longer kept will load at its own address again.
-  const loaded = [slide, ...neighbourSlides(moved)].map(({ id }) => id)
   return withEntryTools({
     ...moved,
-    strayed: show.strayed.filter((id) => loaded.includes(id)),
     videoState: slide.type === 'video' && slide.video?.autoplay ? 'playing' : 'cued',
   })
 }

@@ -9,7 +9,7 @@ import type { Show } from './types'
 const PAGE_REACH = 5
 
 /** The slides that are kept loaded around the one on stage. */
-export function neighbourSlides(show: Show): Slide[] {
+function neighbourSlides(show: Show): Slide[] {
   const { slides, index } = show
   const afterNext = slides[index + 2]
   const near = new Set([

@@ -1,8 +1,38 @@
-// A live web page on a stage.
-import type { ReactElement } from 'react'
-import { Placeholder } from './Placeholder'
+// A live web page on a stage. It is laid out at one size everywhere; only its scale differs.
+import { useLayoutEffect, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { LivePage } from '@/components/features/web/LivePage'
+import { webViewport } from '@/lib/geometry/frame'
+import { pageStatus, usePages } from '@/stores/pages'
 import type { ContentProps } from './types'
 
-export function PageContent({ size }: ContentProps & { aspect: number }): ReactElement {
-  return <Placeholder size={size} />
+/** A phone's web view zooms no further than this, so a closer crop stretches the view. */
+const MAX_VIEW_SCALE = 5
+
+export function PageContent(props: ContentProps & { aspect: number }): ReactElement | null {
+  const { id, aspect, size, active, role, onStatus } = props
+  const status = usePages((pages) => {
+    const { failure, leaderReady, followerReady } = pageStatus(id, pages)
+    if (failure) return 'failed'
+    return (role.pageView === 'follower' ? followerReady : leaderReady) ? 'ready' : 'loading'
+  })
+  useLayoutEffect(() => onStatus(status), [status, onStatus])
+
+  const viewport = webViewport(aspect)
+  const wanted = size.width / viewport.width
+  const scale = Math.min(wanted, MAX_VIEW_SCALE)
+  const shared = { pageId: id, viewport, scale, active }
+  const address = role.addressOf?.(id)
+  return (
+    <View
+      collapsable={false}
+      style={{ transformOrigin: 'top left', transform: [{ scale: wanted / scale || 1 }] }}
+    >
+      {role.pageView === 'leader' ? (
+        address && <LivePage {...shared} view="leader" {...address} />
+      ) : (
+        <LivePage {...shared} view={role.pageView} />
+      )}
+    </View>
+  )
 }
