@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { OutputHost } from '@/components/features/stage/OutputHost'
+import { PageDialogHost } from '@/components/features/web/PageDialogHost'
 import { LayerHost } from '@/components/primitives/Layer'
 import { ToastHost } from '@/components/primitives/ToastHost'
 import { queryClient } from '@/data/query-client'
@@ -25,6 +26,7 @@ export function App(): ReactElement | null {
               <LayerHost>
                 <Routes />
               </LayerHost>
+              <PageDialogHost />
               <ToastHost />
             </GuardedNavigation>
             <OutputHost />

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { BookmarksScreen } from '@/components/screens/BookmarksScreen'
+import { BrowserScreen } from '@/components/screens/BrowserScreen'
 import { EditorScreen } from '@/components/screens/EditorScreen'
 import { ImportBookmarksScreen } from '@/components/screens/ImportBookmarksScreen'
 import { PickBookmarkScreen } from '@/components/screens/PickBookmarkScreen'
@@ -42,6 +43,7 @@ export function Routes(): ReactElement {
       <Stack.Screen name="SlideDetail" component={SlideDetailScreen} />
       <Stack.Screen name="OutputFormat" component={OutputFormatScreen} />
       <Stack.Screen name="Present" component={PresentScreen} options={PRESENTING} />
+      <Stack.Screen name="Browser" component={BrowserScreen} />
     </Stack.Navigator>
   )
 }

@@ -1,8 +1,7 @@
 // Opens in place what a page would open in a new window or over the whole app.
+import { isWebAddress } from '@/lib/web/address'
 import type { Gestures } from './gestures'
 import type { Transport } from './types'
-
-const isWebAddress = (url: string) => /^https?:/.test(url)
 
 function namesOwnFrame(name: string): boolean {
   return !!document.querySelector(`:is(iframe, frame)[name="${CSS.escape(name)}"]`)

@@ -1,4 +1,5 @@
 // A browser view made of an iframe: its loads, its own history and its failures.
+import { isWebAddress } from '@/lib/web/address'
 import { statusFailure, type PageFailure } from '@/lib/web/failure'
 import { allowFraming, isFile } from '@/lib/web/headers'
 import * as trail from '@/lib/web/history'
@@ -15,7 +16,6 @@ import { claimFrame, releaseFrames } from './router'
 import type { Commit, FrameId, FrameOwner, Response } from './router'
 
 const CRASH_CHECK_MS = 100
-const isWebAddress = (url: string) => /^https?:\/\//i.test(url)
 const originOf = (url: string) => URL.parse(url)?.origin
 
 export class FrameView implements WebSurfaceHandle, FrameOwner {
@@ -141,8 +141,8 @@ export class FrameView implements WebSurfaceHandle, FrameOwner {
   private fail(failure: PageFailure): void {
     this.close()
     this.loading = false
-    this.report()
     this.props().onFailure?.(failure)
+    this.report()
   }
 
   private report(): void {
