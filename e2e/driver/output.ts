@@ -66,3 +66,29 @@ export function colourName(colour: Rgb): string {
 export async function colourOn(page: Page, x = 0.5, y = 0.5): Promise<string> {
   return colourName(colourAt(await screenPixels(page), x, y))
 }
+
+/** Records a small picture of each frame that the window paints, until the result is called. */
+export async function recordFrames(page: Page): Promise<() => Promise<PNG[]>> {
+  const session = await page.context().newCDPSession(page)
+  const frames: string[] = []
+  const acks: Promise<unknown>[] = []
+  session.on('Page.screencastFrame', ({ data, sessionId }) => {
+    frames.push(data)
+    acks.push(Promise.allSettled([session.send('Page.screencastFrameAck', { sessionId })]))
+  })
+  await session.send('Page.startScreencast', { format: 'png', maxWidth: 320, maxHeight: 180 })
+  return async () => {
+    await session.send('Page.stopScreencast')
+    await Promise.all(acks)
+    return frames.map((data) => PNG.sync.read(Buffer.from(data, 'base64')))
+  }
+}
+
+/** The name of every colour in a picture, but for its outermost pixels, which scaling blurs. */
+export function coloursIn({ data, width, height }: PNG): string[] {
+  const seen = new Set<number>()
+  for (let y = 1; y < height - 1; y++) {
+    for (let x = 1; x < width - 1; x++) seen.add(data.readUIntBE((y * width + x) * 4, 3))
+  }
+  return [...new Set([...seen].map((rgb) => colourName([rgb >> 16, (rgb >> 8) & 255, rgb & 255])))]
+}

@@ -44,7 +44,7 @@ export function watchPages(report: (action: ShowAction) => void): void {
       if (now.leftAddress !== before.leftAddress) {
         report({ action: 'pageMoved', id, strayed: now.leftAddress })
       }
-      if (before.failure && !now.failure) report({ action: 'loaded', id })
+      if (now.failure !== before.failure) report({ action: now.failure ? 'loadFailed' : 'loaded', id })
     }
   })
 }

@@ -39,7 +39,8 @@ export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): R
   }, [])
 
   const { onReport } = role
-  const hasFailed = statuses.get(current.id) === 'failed'
+  // A page reports for itself, and may be loading again before this effect has run.
+  const hasFailed = current.content.kind !== 'page' && statuses.get(current.id) === 'failed'
   useEffect(() => {
     if (hasFailed) onReport?.({ action: 'loadFailed', id: current.id })
   }, [hasFailed, current.id, onReport])
