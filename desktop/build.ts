@@ -16,6 +16,10 @@ const SOURCE_FILES = ['index.ts', 'app.json', 'metro.config.js', 'package-lock.j
 const COPIED: Record<string, string> = {
   scripts: 'generated/scripts',
   'pdfium/pdfium.wasm': 'node_modules/@embedpdf/pdfium/dist/pdfium.wasm',
+  'pdfium/japanese.otf': 'node_modules/@embedpdf/fonts-jp/fonts/NotoSansJP-Regular.otf',
+  'pdfium/korean.otf': 'node_modules/@embedpdf/fonts-kr/fonts/NotoSansKR-Regular.otf',
+  'pdfium/chinese.otf': 'node_modules/@embedpdf/fonts-sc/fonts/NotoSansHans-Regular.otf',
+  'pdfium/fonts-license.txt': 'node_modules/@embedpdf/fonts-jp/LICENSE',
 }
 
 function filesIn(folder: string): string[] {

@@ -2,7 +2,7 @@
 import type { PdfFile } from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
 import type { Size } from '@/types/geometry'
-import { heap, struct, type Pdfium } from './pdfium'
+import { heap, readFloats, struct, type Pdfium } from './pdfium'
 import { openToRead } from './storage'
 
 const PASSWORD_ERROR = 4
@@ -59,13 +59,12 @@ export async function openPdf(api: Pdfium, { file, password }: PdfFile): Promise
 
 /** A broken page gets its neighbour's size, so that it keeps its place and fails alone. */
 export function measurePages(api: Pdfium, pdf: OpenPdf): Size[] {
-  const out = struct(api, [0, 0])
   const sizes: Size[] = []
   for (let index = 0; index < api.FPDF_GetPageCount(pdf.handle); index++) {
-    const found = api.FPDF_GetPageSizeByIndexF(pdf.handle, index, out)
-    const [width = 0, height = 0] = new Float32Array(heap(api).buffer, out, 2)
-    sizes.push(found && width > 0 && height > 0 ? { width, height } : (sizes.at(-1) ?? LETTER))
+    const [width = 0, height = 0] = readFloats(api, 2, (size) =>
+      api.FPDF_GetPageSizeByIndexF(pdf.handle, index, size),
+    )
+    sizes.push(width > 0 && height > 0 ? { width, height } : (sizes.at(-1) ?? LETTER))
   }
-  api.pdfium.wasmExports.free(out)
   return sizes
 }

@@ -3,6 +3,7 @@ import { WHOLE } from '@/lib/geometry/rect'
 import { MAX_PIXELS, MAX_SIDE } from '@/lib/pictures/plan'
 import type { PageRequest } from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
+import { prepareAnnotations } from './annotations'
 import type { OpenPdf } from './document'
 import { heap, type Pdfium } from './pdfium'
 
@@ -10,19 +11,6 @@ const WITH_ANNOTATIONS = 0x01
 const RGBA_ORDER = 0x10
 const OPAQUE_32_BIT = 3
 const WHITE = 0xffffffff
-const HIDDEN = 2
-/** Text and Popup annotations: the presenter's notes. */
-const NOTE_SUBTYPES = [1, 16]
-
-function hideNotes(api: Pdfium, page: number): void {
-  for (let index = 0; index < api.FPDFPage_GetAnnotCount(page); index++) {
-    const annotation = api.FPDFPage_GetAnnot(page, index)
-    if (NOTE_SUBTYPES.includes(api.FPDFAnnot_GetSubtype(annotation))) {
-      api.FPDFAnnot_SetFlags(annotation, HIDDEN)
-    }
-    api.FPDFPage_CloseAnnot(annotation)
-  }
-}
 
 /** The pixels live in PDFium's memory, and only while `take` runs. */
 export function drawPage<T>(
@@ -46,7 +34,7 @@ export function drawPage<T>(
     const place = [-region.x * pageWidth, -region.y * pageHeight, pageWidth, pageHeight]
     const box = place.map(Math.round) as [number, number, number, number]
     const flags = WITH_ANNOTATIONS | RGBA_ORDER
-    hideNotes(api, page)
+    prepareAnnotations(api, page)
     if (pdf.form) api.FORM_OnAfterLoadPage(page, pdf.form)
     api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE)
     api.FPDF_RenderPageBitmap(bitmap, page, ...box, 0, flags)

@@ -6,6 +6,7 @@ import type { Size } from '@/types/geometry'
 import { measurePages, openPdf, type OpenPdf } from './document'
 import { drawPage } from './draw'
 import { storePictures } from './encode'
+import { supplyFonts } from './fonts'
 import { startPdfium, type Pdfium } from './pdfium'
 
 /** A file is opened afresh after this much of it was read, which frees what PDFium kept. */
@@ -29,7 +30,7 @@ async function answer(request: Request): Promise<Size[] | void> {
   switch (request.kind) {
     case 'start':
       api = await startPdfium(request.wasm)
-      return
+      return supplyFonts(api)
     case 'measure':
       return measurePages(api, await opened(request))
     case 'render':

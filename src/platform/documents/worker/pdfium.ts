@@ -24,3 +24,21 @@ export function struct(api: Pdfium, fields: readonly number[]): number {
   new Uint32Array(heap(api).buffer, pointer, fields.length).set(fields)
   return pointer
 }
+
+/** Lends room for `fields` 32-bit values, for a call to fill in. */
+export function withStruct<T>(api: Pdfium, fields: number, work: (pointer: number) => T): T {
+  const pointer = struct(api, Array<number>(fields).fill(0))
+  try {
+    return work(pointer)
+  } finally {
+    api.pdfium.wasmExports.free(pointer)
+  }
+}
+
+/** The floats that `fill` writes, or zeros when it writes none. */
+export function readFloats(api: Pdfium, count: number, fill: (pointer: number) => void): number[] {
+  return withStruct(api, count, (pointer) => {
+    fill(pointer)
+    return [...new Float32Array(heap(api).buffer, pointer, count)]
+  })
+}
