@@ -11,6 +11,7 @@ import { LibraryScreen } from '@/components/screens/LibraryScreen'
 import { OutputFormatScreen } from '@/components/screens/OutputFormatScreen'
 import { SlideDetailScreen } from '@/components/screens/SlideDetailScreen'
 import { PresentScreen } from '@/components/screens/PresentScreen'
+import { PresetToolScreen } from '@/components/screens/PresetToolScreen'
 import type { StackRoutes, TabRoutes } from '@/types/routes'
 import { TabBar } from './TabBar'
 
@@ -42,6 +43,7 @@ export function Routes(): ReactElement {
       <Stack.Screen name="ImportBookmarks" component={ImportBookmarksScreen} />
       <Stack.Screen name="SlideDetail" component={SlideDetailScreen} />
       <Stack.Screen name="OutputFormat" component={OutputFormatScreen} />
+      <Stack.Screen name="PresetTool" component={PresetToolScreen} />
       <Stack.Screen name="Present" component={PresentScreen} options={PRESENTING} />
       <Stack.Screen name="Browser" component={BrowserScreen} />
     </Stack.Navigator>

@@ -49,7 +49,15 @@ export function PresetForm({ slide, deck, kind, presetId }: Props): ReactElement
       scroll
       wide={sideBySide}
       title={PRESET_KIND_NAMES[kind]}
-      footer={<Action kind="filled" label="Save" disabled={saving} onPress={() => void save()} style={styles.save} />}
+      footer={
+        <Action
+          kind="filled"
+          label="Save"
+          disabled={saving}
+          onPress={() => void save()}
+          style={styles.save}
+        />
+      }
     >
       <View style={[styles.column, sideBySide && styles.row]}>
         <View style={sideBySide && styles.stage}>
@@ -81,7 +89,12 @@ export function PresetForm({ slide, deck, kind, presetId }: Props): ReactElement
           </Group>
           <RectFields rect={draft.rect} lock={draft.lock} onChange={draft.setRect} />
           {saved && (
-            <Action kind="danger" icon="trash-2" label={`Delete ${kind}`} onPress={() => setAsking('delete')} />
+            <Action
+              kind="danger"
+              icon="trash-2"
+              label={`Delete ${kind}`}
+              onPress={() => setAsking('delete')}
+            />
           )}
         </View>
       </View>

@@ -68,7 +68,9 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
 
 function hint(view: 'adjust' | 'result', drawn: boolean): string {
   if (view === 'result') return 'This is what the audience sees.'
-  return drawn ? 'Drag the area to move it, or a corner to resize.' : 'Drag over the slide to mark an area.'
+  return drawn
+    ? 'Drag the area to move it, or a corner to resize.'
+    : 'Drag over the slide to mark an area.'
 }
 
 const styles = StyleSheet.create({

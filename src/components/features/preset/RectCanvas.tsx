@@ -43,7 +43,9 @@ export function RectCanvas({ content, rect, lock, onChange }: Props): ReactEleme
     <GestureDetector gesture={drag}>
       <View testID="rect-canvas" collapsable={false} style={StyleSheet.absoluteFill}>
         {rect && (
-          <View style={[styles.outline, placed(nest(rect, content)), { borderColor: palette.accent }]}>
+          <View
+            style={[styles.outline, placed(nest(rect, content)), { borderColor: palette.accent }]}
+          >
             {CORNERS.map(({ x, y }) => (
               <View
                 key={`${x}${y}`}
