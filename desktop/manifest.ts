@@ -37,6 +37,7 @@ export const manifest: chrome.runtime.ManifestV3 = {
   name: 'Web Presentation',
   version,
   key: KEY,
+  icons: { 128: 'icon.png' },
   permissions: [
     'cookies',
     'debugger',

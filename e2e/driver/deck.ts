@@ -84,3 +84,16 @@ export async function setNotes(phone: Page, number: number, notes: string): Prom
   await phone.getByRole('textbox', { name: 'Notes' }).fill(notes)
   await goBack(phone)
 }
+
+/** From the Library: picks a row of a presentation's menu. */
+export async function deckMenu(phone: Page, title: string, item: string): Promise<void> {
+  await button(phone, `Options for ${title}`).click()
+  await choose(phone, item)
+}
+
+/** The number that ends the title of each of the Editor's rows: for a numbered PDF, its page. */
+export function pageOrder(phone: Page): Promise<number[]> {
+  return phone
+    .getByRole('button', { name: /^Slide \d+: / })
+    .evaluateAll((rows) => rows.map((row) => Number(/\d+$/.exec(row.ariaLabel!))))
+}

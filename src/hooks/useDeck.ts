@@ -1,6 +1,7 @@
 // Reads of presentations and slides. They refresh by themselves after any write to the repository.
 import { useIsFocused } from '@react-navigation/native'
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { libraryQuery } from '@/data/queries'
 import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
 import { reportFailure } from '@/stores/toasts'
@@ -23,11 +24,7 @@ async function readSlide(id: string): Promise<Slide | null> {
 }
 
 export function useLibrary(): UseQueryResult<PresentationSummary[]> {
-  return useQuery({
-    queryKey: ['library'],
-    queryFn: () => repository.presentations.list(),
-    subscribed: useIsFocused(),
-  })
+  return useQuery({ ...libraryQuery, subscribed: useIsFocused() })
 }
 
 export function usePresentation(id: string): UseQueryResult<Presentation | null> {

@@ -1,10 +1,16 @@
 // The navigation container, with a way back from a render error in any screen.
-import { NavigationContainer, type NavigationState } from '@react-navigation/native'
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native'
 import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { ErrorBoundary } from '@/components/features/stage/ErrorBoundary'
 import { RecoveryScreen } from '@/components/screens/RecoveryScreen'
 import { describeError } from '@/lib/errors'
 import { endShow, interruptShow, resumeShow } from '@/stores/show'
+import { palettes } from '@/tokens/theme'
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: palettes.paper.canvas },
+}
 
 export function GuardedNavigation({ children }: { children: ReactNode }): ReactElement {
   const latestRoutes = useRef<NavigationState>(undefined)
@@ -28,6 +34,8 @@ export function GuardedNavigation({ children }: { children: ReactNode }): ReactE
     <>
       <ErrorBoundary resetKey={start} onError={fail}>
         <NavigationContainer
+          theme={THEME}
+          documentTitle={{ enabled: false }}
           initialState={start.routes}
           onStateChange={(routes) => (latestRoutes.current = routes)}
         >

@@ -5,6 +5,7 @@ import {
   Easing,
   Platform,
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -41,9 +42,17 @@ export function Tappable({
     }).start()
   }
 
+  // The desktop presses only buttons on Space, though it is the usual key for a switch or a choice.
+  const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== ' ' || rest.disabled) return
+    event.preventDefault()
+    rest.onPress?.(event as unknown as GestureResponderEvent)
+  }
+
   return (
     <AnimatedPressable
       role="button"
+      onKeyDown={rest.role && rest.role !== 'button' ? pressOnSpace : undefined}
       {...rest}
       onPressIn={(event) => {
         press(true)

@@ -1,9 +1,7 @@
 // What the phone shows after its screens have failed to render. A show waits behind a black output.
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { SafeAreaView } from 'react-native-safe-area-context'
 import { Action } from '@/components/primitives/Action'
-import { EmptyState } from '@/components/primitives/EmptyState'
+import { Notice } from '@/components/primitives/Notice'
 import { useShow } from '@/stores/show'
 import { PaletteContext, palettes } from '@/tokens/theme'
 
@@ -21,23 +19,19 @@ export function RecoveryScreen({ reason, onResume, onLeave }: Props): ReactEleme
   const comfort = inShow ? 'The display is black and your place is kept.' : 'Your decks are safe.'
   return (
     <PaletteContext value={palette}>
-      <SafeAreaView style={[styles.fill, { backgroundColor: palette.canvas }]}>
-        <EmptyState
-          icon="alert-triangle"
-          title="This screen could not be drawn"
-          message={`${comfort}\n${reason}`}
-        >
-          <Action
-            label={inShow ? 'Resume show' : 'Try again'}
-            kind="filled"
-            tall
-            onPress={onResume}
-          />
-          <Action label={inShow ? 'End show' : 'Go to Library'} onPress={onLeave} />
-        </EmptyState>
-      </SafeAreaView>
+      <Notice
+        icon="alert-triangle"
+        title="This screen could not be drawn"
+        message={`${comfort}\n${reason}`}
+      >
+        <Action
+          label={inShow ? 'Resume show' : 'Try again'}
+          kind="filled"
+          tall
+          onPress={onResume}
+        />
+        <Action label={inShow ? 'End show' : 'Go to Library'} onPress={onLeave} />
+      </Notice>
     </PaletteContext>
   )
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } })

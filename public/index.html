@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/icon.png" />
+    <style>
+      /* The colours are the paper palette's, needed here before any script has run. */
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #ece6d6;
+      }
+      #root {
+        display: flex;
+      }
+      #root * {
+        scrollbar-width: thin;
+        scrollbar-color: #8c8372 transparent;
+      }
+      /* Inset, so that no scrolling parent cuts it off; two-tone, so that it shows on any button. */
+      #root :focus-visible:not([role='dialog']) {
+        outline: 2px solid #d92e3a;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 3px #ece6d6;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
