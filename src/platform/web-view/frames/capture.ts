@@ -1,49 +1,54 @@
-// Photographs a frame at its full layout size, however small or hidden it is on screen.
+// Photographs a frame at the size of a projector, however small or hidden it is on screen.
 import type { Size } from '@/types/geometry'
 
 const PICTURE_WIDTH = 1920
-const PROTOCOL = '1.3'
+const PAINT_PAUSE_MS = 100
+const MOST_SHOTS = 4
 
 let queue: Promise<unknown> = Promise.resolve()
 
-async function photograph(frame: HTMLElement, tabId: number, viewport: Size): Promise<Uint8Array> {
-  const host = frame.ownerDocument.defaultView!
-  // A frame is drawn only as sharply as its transform needs, so it is enlarged, not the picture.
-  const scale = PICTURE_WIDTH / viewport.width / host.devicePixelRatio
-  const clip = {
-    x: 0,
-    y: 0,
-    width: viewport.width * scale,
-    height: viewport.height * scale,
-    scale: 1,
+/** The frame's own process paints it in its own time, so shots are taken until two agree. */
+async function steadyShot(tab: chrome.debugger.Debuggee): Promise<string> {
+  let last = ''
+  for (let count = 0; count < MOST_SHOTS; count++) {
+    await new Promise((resolve) => setTimeout(resolve, PAINT_PAUSE_MS))
+    const options = { format: 'jpeg', quality: 90 }
+    const shot = await chrome.debugger.sendCommand(tab, 'Page.captureScreenshot', options)
+    const { data } = shot as { data: string }
+    if (data === last) break
+    last = data
   }
-  await chrome.debugger.attach({ tabId }, PROTOCOL)
-  // The top layer is free of every ancestor's clip and transform, and entering it reloads nothing.
-  frame.popover = 'manual'
-  frame.style.cssText = `position: fixed; inset: 0 auto auto 0; margin: 0; padding: 0; border: 0;
-    width: ${viewport.width}px; height: ${viewport.height}px; background: #fff;
-    transform: scale(${scale}); transform-origin: 0 0; pointer-events: none`
+  return last
+}
+
+async function photograph(frame: HTMLElement, tabId: number, viewport: Size): Promise<Uint8Array> {
+  // A frame is painted only as far as the window reaches and as sharply as its transform needs,
+  // so the window's page and the frame are both enlarged for a moment.
+  const width = Math.round(PICTURE_WIDTH / frame.ownerDocument.defaultView!.devicePixelRatio)
+  const scale = width / viewport.width
+  const height = Math.floor(viewport.height * scale)
+  const style = frame.style.cssText
+  const tab = { tabId }
+  await chrome.debugger.attach(tab, '1.3')
   try {
+    // The top layer is free of every ancestor's clip and transform, and entering it reloads nothing.
+    frame.popover = 'manual'
+    frame.style.cssText += `position: fixed; inset: 0 auto auto 0; margin: 0; padding: 0;
+      width: ${viewport.width}px; height: ${viewport.height}px;
+      transform: scale(${scale}); transform-origin: 0 0; pointer-events: none`
     frame.showPopover()
-    const { data } = (await chrome.debugger.sendCommand({ tabId }, 'Page.captureScreenshot', {
-      format: 'jpeg',
-      quality: 90,
-      clip,
-      captureBeyondViewport: true,
-    })) as { data: string }
-    return Uint8Array.from(atob(data), (character) => character.charCodeAt(0))
+    const metrics = { width, height, deviceScaleFactor: 0, mobile: false }
+    await chrome.debugger.sendCommand(tab, 'Emulation.setDeviceMetricsOverride', metrics)
+    return Uint8Array.from(atob(await steadyShot(tab)), (character) => character.charCodeAt(0))
   } finally {
     frame.popover = null
-    await chrome.debugger.detach({ tabId })
+    frame.style.cssText = style
+    await chrome.debugger.detach(tab)
   }
 }
 
-/** Gives JPEG bytes, and leaves the frame's style for the caller to set again. */
-export function captureFrame(
-  frame: HTMLElement,
-  tabId: number,
-  viewport: Size,
-): Promise<Uint8Array> {
+/** Gives JPEG bytes. A window has one debugger, so captures take turns. */
+export function captureFrame(frame: HTMLElement, tabId: number, viewport: Size): Promise<Uint8Array> {
   const picture = queue.then(() => photograph(frame, tabId, viewport))
   queue = Promise.allSettled([picture])
   return picture

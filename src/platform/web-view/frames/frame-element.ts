@@ -7,7 +7,7 @@ const SANDBOX = 'allow-scripts allow-same-origin allow-forms'
 /** Camera, microphone and location are refused to a cross-origin frame unless listed here. */
 const ALLOWED = ['autoplay', 'encrypted-media', 'clipboard-write']
 
-export const FRAME_STYLE = 'display: block; width: 100%; height: 100%; border: 0; background: #fff'
+const STYLE = 'display: block; width: 100%; height: 100%; border: 0; background: #fff'
 
 export interface Frame {
   element: HTMLIFrameElement
@@ -32,7 +32,7 @@ export function addFrame(
   element.title = 'Web page'
   element.sandbox.value = SANDBOX
   element.allow = ALLOWED.map((feature) => `${feature} *`).join('; ')
-  element.style.cssText = FRAME_STYLE
+  element.style.cssText = STYLE
   element.onload = listeners.onLoad
   element.src = src
   parent.append(element)

@@ -11,7 +11,7 @@ import type { Point } from '@/types/geometry'
 import { captureFrame } from './capture'
 import { readCookies, writeCookie } from './cookies'
 import { DialogSlot } from './dialogs'
-import { addFrame, FRAME_STYLE, scriptDocument, type Frame } from './frame-element'
+import { addFrame, scriptDocument, type Frame } from './frame-element'
 import { claimFrame, releaseFrames } from './router'
 import type { Commit, FrameId, FrameOwner, Response } from './router'
 
@@ -67,12 +67,8 @@ export class FrameView implements WebSurfaceHandle, FrameOwner {
 
   capture = async (target: string): Promise<void> => {
     if (!this.frame || !this.id) throw new Error('The page is not showing.')
-    const { element } = this.frame
-    try {
-      await files.write(target, await captureFrame(element, this.id.tabId, this.props().viewport))
-    } finally {
-      element.style.cssText = FRAME_STYLE
-    }
+    const picture = await captureFrame(this.frame.element, this.id.tabId, this.props().viewport)
+    await files.write(target, picture)
   }
 
   applyInteractive(): void {
