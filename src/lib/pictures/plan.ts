@@ -1,11 +1,12 @@
 // Which drawing of a PDF page answers a wish for a picture: its pixels and its name in the cache.
+import { THUMBNAIL_SIDE } from '@/lib/deck/limits'
 import { clamp, WHOLE } from '@/lib/geometry/rect'
 import type { Rect, Size } from '@/types/geometry'
 import type { PageSource, PictureWant } from '@/types/picture'
 
-/** Pixels on the longer side of a page's two kept pictures. */
+/** Pixels on the longer side of a page's kept picture. */
 export const PAGE_SIDE = 1920
-export const THUMBNAIL_SIDE = 384
+export const JPEG_QUALITY = 0.9
 
 /** No drawing is larger, whatever the page or the display: 48 MB while it is made. */
 export const MAX_PIXELS = 12_000_000

@@ -1,8 +1,9 @@
 // Turns a drawn page into stored JPEGs.
+import { JPEG_QUALITY } from '@/lib/pictures/plan'
 import type { RenderOptions } from '@/platform/documents/types'
 import { store } from './storage'
 
-const JPEG = { type: 'image/jpeg', quality: 0.9 }
+const JPEG = { type: 'image/jpeg', quality: JPEG_QUALITY }
 
 function surface(): (width: number, height: number) => OffscreenCanvasRenderingContext2D {
   const canvas = new OffscreenCanvas(1, 1)
