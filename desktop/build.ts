@@ -22,7 +22,7 @@ const COPIED: Record<string, string> = {
   'pdfium/fonts-license.txt': 'node_modules/@embedpdf/fonts-jp/LICENSE',
 }
 
-function filesIn(folder: string): string[] {
+export function filesIn(folder: string): string[] {
   if (!fs.existsSync(folder)) return []
   return fs
     .readdirSync(folder, { recursive: true, withFileTypes: true })

@@ -16,6 +16,8 @@ export const APP_URL = `chrome-extension://${EXTENSION_ID}/index.html`
 
 /** What the app needs of the browser, whoever starts it. */
 export const BROWSER_FLAGS = [
+  // Branded Chrome ignores `--load-extension`, so the extension is loaded over the debugging pipe.
+  '--enable-unsafe-extension-debugging',
   '--autoplay-policy=no-user-gesture-required',
   // Lets this extension edit a response before it is used, which is how one frame gets to show a
   // site that forbids framing while every other frame stays refused.
@@ -37,6 +39,7 @@ export const manifest: chrome.runtime.ManifestV3 = {
   name: 'Web Presentation',
   version,
   key: KEY,
+  minimum_chrome_version: '126',
   icons: { 128: 'icon.png' },
   permissions: [
     'cookies',

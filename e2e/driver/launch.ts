@@ -3,8 +3,8 @@ import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { chromium, type BrowserContext, type Page } from '@playwright/test'
-import { findBrowser } from '../../desktop/browser'
 import { ensureBuilt } from '../../desktop/build'
+import { ensureBrowser } from '../../desktop/install-browser'
 import { APP_URL, BROWSER_FLAGS } from '../../desktop/manifest'
 
 export const PHONE = { width: 390, height: 844 }
@@ -33,18 +33,19 @@ export async function launchApp({
   const extension = ensureBuilt()
   const folder = profile ?? fs.mkdtempSync(path.join(os.tmpdir(), 'web-presentation-'))
   const context = await chromium.launchPersistentContext(folder, {
-    executablePath: findBrowser(),
+    executablePath: ensureBrowser(),
     viewport,
     hasTouch: touch,
     ignoreDefaultArgs: ['--disable-extensions'],
     args: [
-      `--load-extension=${extension}`,
       ...BROWSER_FLAGS,
       '--disable-quic',
       '--disable-sync',
       '--host-resolver-rules=MAP localhost 127.0.0.1, MAP *.localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   })
+  const devtools = await context.browser()!.newBrowserCDPSession()
+  await devtools.send('Extensions.loadUnpacked', { path: extension })
   const phone = context.pages()[0] ?? (await context.newPage())
   const errors: Error[] = []
   phone.on('pageerror', (error) => errors.push(error))
