@@ -29,3 +29,16 @@ export function makeVideo(file: string, colours: readonly Colour[]): string {
   execFileSync('ffmpeg', [...options.split(/\s+/), file], { input: Buffer.concat(frames) })
   return file
 }
+
+/** Writes `image` as a camera held upright saves it: a JPEG marked to be turned a quarter right. */
+export function makeTurnedPhoto(file: string, image: string): string {
+  const jpeg = execFileSync('ffmpeg', ['-v', 'error', '-i', image, '-f', 'mjpeg', '-'])
+  const exif = 'ffe1 0022 457869660000 4d4d002a00000008 0001 0112 0003 00000001 00060000 00000000'
+  const parts = [
+    jpeg.subarray(0, 2),
+    Buffer.from(exif.replaceAll(' ', ''), 'hex'),
+    jpeg.subarray(2),
+  ]
+  fs.writeFileSync(file, Buffer.concat(parts))
+  return file
+}

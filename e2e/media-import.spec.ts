@@ -1,0 +1,55 @@
+import { createDeck, slideCount, slideRow } from './driver/deck'
+import { importFile } from './driver/import'
+import { makeImage, makeTurnedPhoto, makeVideo } from './driver/make-media'
+import { temporaryFile } from './driver/make-pdf'
+import { colourOn, COLOURS, plugDisplay } from './driver/output'
+import { present } from './driver/show'
+import { expect, test } from './fixtures'
+
+const redThenBlue = (x) => (x < 0.5 ? COLOURS.red : COLOURS.blue)
+
+test('photos come in together, in order and upright, however large', async ({ app: { phone } }) => {
+  const photos = [
+    { width: 640, height: 360 },
+    { width: 5120, height: 2880 },
+  ].map((size, i) =>
+    makeTurnedPhoto(
+      temporaryFile(`Photo ${i + 1}.JPG`, ''),
+      makeImage(temporaryFile('a.png', ''), redThenBlue, size),
+    ),
+  )
+  await createDeck(phone)
+  expect(
+    await importFile(phone, [...photos, makeImage(temporaryFile('Last.png', ''), COLOURS.lime)]),
+  ).toBeNull()
+  await expect(slideRow(phone, 2)).toContainText('Photo 2')
+
+  await present(phone)
+  const output = await plugDisplay(phone, { width: 640, height: 360 })
+  const look = async () => [
+    await colourOn(output, 0.5, 0.2),
+    await colourOn(output, 0.5, 0.8),
+    await colourOn(output, 0.3, 0.5),
+  ]
+  await expect.poll(look).toEqual(['red', 'blue', 'black'])
+  await phone.keyboard.press('End')
+  await expect.poll(look).toEqual(['lime', 'lime', 'lime'])
+  await phone.keyboard.press('ArrowLeft')
+  await expect.poll(look).toEqual(['red', 'blue', 'black'])
+})
+
+test('a file that cannot be shown is refused by name, and spoils no other', async ({
+  app: { phone },
+}) => {
+  await createDeck(phone)
+  const image = makeImage(temporaryFile('good.png', ''), COLOURS.red)
+  expect(await importFile(phone, [temporaryFile('bad.png', 'no picture'), image])).toMatch(
+    /This image cannot be shown/,
+  )
+  const video = makeVideo(temporaryFile('good.webm', ''), [COLOURS.red])
+  expect(await importFile(phone, [video, temporaryFile('bad.mp4', 'no video')])).toMatch(
+    /This video cannot be played/,
+  )
+  await expect(phone.getByText('bad.mp4')).toBeVisible()
+  await expect.poll(() => slideCount(phone)).toBe(2)
+})
