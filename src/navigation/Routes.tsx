@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { BookmarksScreen } from '@/components/screens/BookmarksScreen'
 import { BrowserScreen } from '@/components/screens/BrowserScreen'
 import { EditorScreen } from '@/components/screens/EditorScreen'
+import { ExportScreen } from '@/components/screens/ExportScreen'
 import { ImportBookmarksScreen } from '@/components/screens/ImportBookmarksScreen'
 import { PickBookmarkScreen } from '@/components/screens/PickBookmarkScreen'
 import { LibraryScreen } from '@/components/screens/LibraryScreen'
@@ -40,6 +41,7 @@ export function Routes(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="PickBookmark" component={PickBookmarkScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportBookmarks" component={ImportBookmarksScreen} />
       <Stack.Screen name="SlideDetail" component={SlideDetailScreen} />
       <Stack.Screen name="OutputFormat" component={OutputFormatScreen} />
