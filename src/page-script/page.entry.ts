@@ -1,4 +1,6 @@
 // Runs at the start of every document in the app's views.
+import { startMirror } from './mirror'
 import { connect } from './surface'
 
-connect()
+const connection = connect()
+if (connection?.boot) startMirror(connection)

@@ -92,7 +92,10 @@ export class Page {
 
   start(surface: WebSurfaceHandle | null, post: Post, scroll: Point | null): void {
     this.surface = surface
-    this.relay.start(post, scroll)
+    this.relay.start(
+      post,
+      surface && (scroll?.x || scroll?.y) ? () => surface.settle(scroll) : null,
+    )
   }
 
   noteLocation({ url, canGoBack }: PageLocation): void {

@@ -1,5 +1,4 @@
 // Carries one page's messages from its leader to the views that follow it, as the decision allows.
-import type { Point } from '@/types/geometry'
 import { decide, shownView, UNDECIDED, type Decision, type Happening } from './decision'
 import { createMediaFinder } from './media-finder'
 import {
@@ -7,7 +6,6 @@ import {
   fromFollower,
   fromLeader,
   fromReplica,
-  type FromLeader,
   type LeaderSettings,
   type ToLeader,
   type ToReplica,
@@ -33,22 +31,22 @@ export class Relay {
   private finder = createMediaFinder()
   private active = false
   private recording = 0
-  private scroll: Point | null = null
+  private restore: (() => Promise<void>) | null = null
   private sent = { settings: '', shown: '' }
 
   constructor(private readonly onChange: (state: RelayState) => void) {}
 
-  /** The leader is about to load the slide's address. */
-  start(leader: Post, scroll: Point | null): void {
+  /** The leader is about to load the slide's address. `restore` scrolls it to where the slide was. */
+  start(leader: Post, restore: (() => Promise<void>) | null): void {
     this.leader = leader
-    this.scroll = scroll
+    this.restore = restore
     this.happen({ type: 'started' })
   }
 
   /** The leader has no page to show. */
   stop(): void {
-    this.update({ leaderReady: false, typing: false })
-    this.happen({ type: 'opened' })
+    this.open(0)
+    this.update({ leaderReady: false })
     this.happen({ type: 'stream', painted: false })
   }
 
@@ -105,8 +103,9 @@ export class Relay {
       case undefined:
         return
       case 'hello':
+        return frame === '' ? this.open(message.seed) : undefined
       case 'ready':
-        return frame === '' ? this.advance(message) : undefined
+        return frame === '' ? void this.finishLoading() : undefined
       case 'typing':
         return this.update({ typing: message.typing })
       case 'touched':
@@ -119,20 +118,22 @@ export class Relay {
       case 'check':
         this.happen({ type: 'media', media: this.finder.note(frame, message.media, nowMs) })
     }
-    // An answer may be needed while the follower still loads, and does nothing unless asked for.
-    if (this.state.decision.live?.ready || message.type === 'response') this.follower?.(text, frame)
+    if (this.state.decision.live?.ready) this.follower?.(text, frame)
   }
 
-  private advance(message: Extract<FromLeader, { type: 'hello' | 'ready' }>): void {
-    if (message.type === 'ready') {
-      this.update({ leaderReady: true })
-      return this.happen({ type: 'loaded' })
-    }
+  private async finishLoading(): Promise<void> {
+    const { finder } = this
+    if (this.restore && !this.state.decision.browsed) await this.restore()
+    // Each document has a finder of its own, so this one is still the leader's.
+    if (finder !== this.finder) return
+    this.update({ leaderReady: true, decision: decide(this.state.decision, { type: 'loaded' }) })
+  }
+
+  private open(seed: number): void {
     this.finder = createMediaFinder()
     this.sent.settings = ''
     const decision = decide(this.state.decision, { type: 'opened' })
-    if (this.scroll && !decision.browsed) this.command({ type: 'restore', scroll: this.scroll })
-    this.update({ decision, seed: message.seed, typing: false })
+    this.update({ decision, seed, typing: false })
   }
 
   private settings(): LeaderSettings {
@@ -141,9 +142,9 @@ export class Relay {
     const watched = uses.includes('output') && shownView(decision) !== 'live'
     return {
       active: this.active,
-      recording: uses.length > 0 ? this.recording : 0,
+      recording: uses.length > 0 && this.state.leaderReady ? this.recording : 0,
       audience: watched ? 'output' : uses.includes('preview') ? 'preview' : 'nobody',
-      replay: !decision.live ? 'off' : decision.live.hasMedia ? 'answers' : 'input',
+      replay: !decision.live?.ready ? 'off' : decision.live.hasMedia ? 'answers' : 'input',
     }
   }
 

@@ -22,6 +22,9 @@ const fieldState = z.object({
 
 const playback = z.object({ paused: z.boolean(), time: z.number(), rate: z.number() })
 
+/** The presenter has acted in the document, so this change may be theirs. */
+const prompted = z.boolean()
+
 const plainValues = z.record(short, z.union([short, z.number(), z.boolean()]))
 const touches = z.array(plainValues).check(z.maxLength(20))
 
@@ -52,8 +55,8 @@ export const fromLeader = z.discriminatedUnion('type', [
   z.object({ type: z.literal('unsafe') }),
   /** `digest` is null where the page cannot be compared, or need not be. */
   z.object({ type: z.literal('check'), media, digest: z.nullable(z.int()) }),
-  z.object({ type: z.literal('scroll'), path, x: z.number(), y: z.number() }),
-  z.object({ type: z.literal('playback'), index: z.int(), playback }),
+  z.object({ type: z.literal('scroll'), path, x: z.number(), y: z.number(), prompted }),
+  z.object({ type: z.literal('playback'), index: z.int(), playback, prompted }),
   /** `part` is a `StreamPart` as JSON. Only the replica reads it, so the app never parses a page. */
   z.object({ type: z.literal('stream'), slot: short, part: z.string() }),
   input,
@@ -112,7 +115,6 @@ export type RemoteKey = 'Enter' | 'Backspace'
 
 export type ToLeader =
   | { type: 'settings'; settings: LeaderSettings }
-  | { type: 'restore'; scroll: Point }
   | { type: 'tap'; point: Point }
   | { type: 'text'; text: string }
   | { type: 'key'; key: RemoteKey }

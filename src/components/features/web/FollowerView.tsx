@@ -44,6 +44,7 @@ function LiveSurface(props: PageViewProps & { live: LiveView; seed: number }): R
       scale={scale}
       boot={JSON.stringify({ role: 'follower', seed, hasMedia: live.hasMedia } satisfies Boot)}
       interactive={false}
+      follower
       onMessage={onMessage}
       onFailure={() => relay.happen({ type: 'unsafe' })}
     />

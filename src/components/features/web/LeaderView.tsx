@@ -2,6 +2,7 @@
 import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react'
 import type { Boot } from '@/lib/mirror/wire'
 import { WebSurface } from '@/platform/web-view'
+import { pageVoice } from '@/stores/page-voice'
 import { page, usePage } from '@/stores/pages'
 import type { Point } from '@/types/geometry'
 import type { PageViewProps } from './ReplicaView'
@@ -38,6 +39,7 @@ export function LeaderView({ pageId, viewport, scale, url, scroll, active }: Pro
       scale={scale}
       boot={BOOT}
       interactive={active}
+      {...pageVoice}
       onMessage={onMessage}
       onLocation={(location) => current.noteLocation(location)}
       onFailure={(failure) => current.noteFailure(failure)}

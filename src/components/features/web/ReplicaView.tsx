@@ -18,7 +18,8 @@ export function ReplicaView(props: PageViewProps & { use: 'output' | 'preview' }
   const { relay } = page(pageId)
   const [failures, setFailures] = useState(0)
   const { surface, post, onMessage } = useBridge((text, _frame, reply) =>
- relay.hearReplica(text, reply, use))
+    relay.hearReplica(text, reply, use),
+  )
   useLayoutEffect(() => () => relay.removeReplica(post), [relay, post, failures])
 
   return (
@@ -30,6 +31,7 @@ export function ReplicaView(props: PageViewProps & { use: 'output' | 'preview' }
       scale={scale}
       boot={JSON.stringify({ role: 'replica', offline: use === 'preview' } satisfies Boot)}
       interactive={false}
+      follower
       onMessage={onMessage}
       onFailure={() => setFailures(failures + 1)}
     />

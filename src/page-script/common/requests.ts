@@ -1,0 +1,49 @@
+// What both views need to know of a page's `fetch` and XHR calls.
+import { wrap } from './wrap'
+
+export interface Call {
+  method: string
+  url: string
+}
+
+const opened = new WeakMap<XMLHttpRequest, Call & { waits: boolean }>()
+
+function callOf(method: string, address: unknown): Call {
+  return { method: method.toUpperCase(), url: new URL(String(address), document.baseURI).href }
+}
+
+export function fetchCall([input, init]: Parameters<typeof fetch>): Call {
+  const request = input instanceof Request ? input : null
+  return callOf(init?.method ?? request?.method ?? 'GET', request?.url ?? input)
+}
+
+export const reachesServer = ({ url }: Call): boolean => /^https?:/.test(url)
+
+/** The pieces of one film differ only in their numbers and their query. */
+export function routeOf({ method, url }: Call): string {
+  const { origin, pathname } = new URL(url)
+  return `${method} ${origin}${pathname.replace(/\d+/g, '')}`
+}
+
+/** `waits` is true for a synchronous request. */
+export function wrapXhrSend(
+  replacement: (send: () => void, xhr: XMLHttpRequest, call: Call & { waits: boolean }) => void,
+): void {
+  wrap(XMLHttpRequest.prototype, 'open', (open, xhr, [method, url, async]) => {
+    open()
+    opened.set(xhr, { ...callOf(method, url), waits: async === false })
+  })
+  wrap(XMLHttpRequest.prototype, 'send', (send, xhr) => {
+    const call = opened.get(xhr)
+    return call && reachesServer(call) ? replacement(send, xhr, call) : send()
+  })
+}
+
+export function toDataUrl(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader()
+    reader.onload = () => resolve(reader.result as string)
+    reader.onerror = () => reject(reader.error)
+    reader.readAsDataURL(blob)
+  })
+}

@@ -1,0 +1,57 @@
+// Keeps the follower silent and on its page, and lets it take replayed pointers for real ones.
+import { listen, targetOf } from '@/page-script/common/roots'
+import { wrap } from '@/page-script/common/wrap'
+
+/** The leader is the view that is heard. */
+export function keepMute(): void {
+  const muted = Object.getOwnPropertyDescriptor(HTMLMediaElement.prototype, 'muted')!
+  const mute = (player: unknown): void => muted.set!.call(player, true)
+  Object.defineProperty(HTMLMediaElement.prototype, 'muted', {
+    ...muted,
+    set() {
+      mute(this)
+    },
+  })
+  listen(['loadstart', 'play'], (event) => {
+    if (event.target instanceof HTMLMediaElement) mute(event.target)
+  })
+  wrap(HTMLMediaElement.prototype, 'play', (play, player) => {
+    mute(player)
+    return play()
+  })
+  wrap(AudioNode.prototype, 'connect', (connect, { context }, [next]) =>
+    context instanceof AudioContext && (next as unknown) === context.destination ? next : connect(),
+  )
+  wrap(window.speechSynthesis, 'speak', () => undefined)
+}
+
+/** The leader opens each page, and that may work only once. */
+export function stayPut(refused: () => void): void {
+  function stop(event: Event): void {
+    event.preventDefault()
+    refused()
+  }
+  // WebKit has no such event before Safari 26.2. There the view itself refuses to leave.
+  window.navigation?.addEventListener('navigate', (event) => {
+    if (!event.destination.sameDocument) stop(event)
+  })
+  addEventListener('click', (event) => {
+    const link = targetOf(event).closest?.<HTMLAnchorElement>('a[href]')
+    if (link && !event.defaultPrevented && (link.ping || link.hasAttribute('download'))) stop(event)
+  })
+  for (const name of ['back', 'forward', 'go'] as const) {
+    for (const owner of [History.prototype, history]) wrap(owner, name, refused)
+  }
+  wrap(window, 'open', () => refused() ?? null)
+}
+
+/** The browser refuses to capture a pointer that is not real. The leader has aimed its events already. */
+export function pretendPointerCapture(): void {
+  const captors = new Map<number, Element>()
+  wrap(Element.prototype, 'setPointerCapture', (_, element, [id]) => void captors.set(id, element))
+  wrap(Element.prototype, 'releasePointerCapture', (_, _element, [id]) => void captors.delete(id))
+  wrap(Element.prototype, 'hasPointerCapture', (_, element, [id]) => captors.get(id) === element)
+  for (const type of ['pointerup', 'pointercancel'] as const) {
+    addEventListener(type, ({ pointerId }) => queueMicrotask(() => captors.delete(pointerId)), true)
+  }
+}

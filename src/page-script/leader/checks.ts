@@ -1,0 +1,49 @@
+// Reports what the document is for, how its players stand, and a digest for the follower to match.
+import { digest } from '@/page-script/common/digest'
+import {
+  mediaOfDocument,
+  ownPlayers,
+  PLAYBACK_EVENTS,
+  readPlayback,
+} from '@/page-script/common/media'
+import { listen } from '@/page-script/common/roots'
+import { paced, setInterval } from '@/page-script/common/time'
+import { holdsSecret } from './secrets'
+import type { Leader } from './types'
+
+const HEARTBEAT_MS = 1000
+
+/** Gives the function that asks for a check after a change. */
+export function reportChecks(leader: Leader, ready: Promise<void>): () => void {
+  const replaying = (): boolean => leader.settings.replay !== 'off'
+  let hadMedia = false
+
+  function check(): void {
+    const media = mediaOfDocument()
+    if (replaying() && holdsSecret()) leader.send({ type: 'unsafe' })
+    // The top document's digest covers its frames, so they speak only of their media.
+    const compared = replaying() && !leader.nested && (media === 'none' || media === 'idle')
+    if (compared || media !== 'none' || hadMedia) {
+      leader.send({ type: 'check', media, digest: compared ? digest() : null })
+    }
+    hadMedia = media !== 'none'
+  }
+  const checkSoon = paced(check)
+
+  function report(): void {
+    for (const [index, player] of replaying() ? ownPlayers().entries() : []) {
+      const playback = readPlayback(player)
+      leader.send({ type: 'playback', index, playback, prompted: leader.touched })
+    }
+    checkSoon()
+  }
+
+  // At once, so that the app knows what kind of page this is before it loads a follower.
+  void ready.then(() => {
+    check()
+    setInterval(report, HEARTBEAT_MS)
+    listen(PLAYBACK_EVENTS, report)
+    leader.on('replay', report)
+  })
+  return () => replaying() && checkSoon()
+}

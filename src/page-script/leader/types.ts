@@ -1,0 +1,14 @@
+import type { FromLeader, LeaderSettings } from '@/lib/mirror/wire'
+
+/** What the parts of the leader's script share. */
+export interface Leader {
+  nested: boolean
+  settings: LeaderSettings
+  /** The presenter has acted in this document. */
+  touched: boolean
+  /** True while the app acts for the presenter, whose events the browser does not mark as trusted. */
+  acting: boolean
+  send(message: FromLeader): void
+  /** Calls `listener` whenever that setting changes. */
+  on(setting: keyof LeaderSettings, listener: () => void): void
+}

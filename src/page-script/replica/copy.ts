@@ -1,0 +1,143 @@
+// One streamed document, rebuilt by rrweb in a frame of its own.
+import { EventType, Replayer, type eventWithTime } from 'rrweb'
+import { eachNodeIn } from '@/lib/mirror/dom-events'
+import { sanitize } from '@/lib/mirror/sanitize'
+import type { Part, StreamPart } from '@/lib/mirror/wire'
+import { isField, writeField } from '@/page-script/common/fields'
+import { scrollNode } from '@/page-script/common/paths'
+import { atMost, loadingStyles } from '@/page-script/common/time'
+import type { Point } from '@/types/geometry'
+import { Assets } from './assets'
+import { Marks } from './marks'
+import { Pictures, type Viewing } from './pictures'
+
+const WHOLE_WITHIN_MS = 700
+const FILL = 'position: fixed; inset: 0; width: 100%; height: 100%; border: 0'
+const RULES = [
+  // Offsets come from the leader, and nothing here may move them.
+  '* { scrollbar-width: none !important; scroll-behavior: auto !important; overflow-anchor: none !important; scroll-snap-type: none !important }',
+  'img:not([srcset]) { color: transparent }',
+]
+
+export class Copy {
+  readonly pictures: Pictures
+  private readonly player: Replayer
+  private readonly marks = new Marks()
+  private readonly assets = new Assets()
+  private readonly scrolls = new Map<number, Point>()
+  private retired = false
+
+  /** `previous` stays on screen until this copy is revealed. */
+  constructor(
+    holder: HTMLElement,
+    viewing: Viewing,
+    private previous?: Copy,
+  ) {
+    if (previous?.previous) this.previous = previous.giveWay()
+    this.pictures = new Pictures(viewing, () => this.scrollAgain())
+    this.player = new Replayer([], {
+      root: holder,
+      liveMode: true,
+      // Without it the frame is barred from scripts, and such a frame draws no canvas.
+      UNSAFE_replayCanvas: true,
+      useVirtualDom: false,
+      pauseAnimation: false,
+      mouseTail: false,
+      showWarning: false,
+      blockClass: 'web-presentation-none',
+      insertStyleRules: RULES,
+    })
+    // Every event is dated before the start, so rrweb applies it at once.
+    this.player.startLive(2)
+    this.player.addEvent({ type: EventType.Load, data: {}, timestamp: 1 })
+    const { iframe } = this.player
+    iframe.style.cssText = `${FILL}; opacity: 0`
+    // A dialog that opens in it would otherwise take the keys that change slides.
+    iframe.inert = true
+  }
+
+  node(id: number): Node | null {
+    return this.player.getMirror().getNode(id)
+  }
+
+  isInPlace(): boolean {
+    return !!this.player.iframe.contentWindow
+  }
+
+  apply(part: StreamPart): void {
+    if (part.kind === 'dom') return this.change(part)
+    if (part.kind === 'asset') return this.assets.add(part, this.document)
+    if (part.kind === 'complete') return
+    const node = this.node(part.id)
+    if (part.kind === 'mark') return this.marks.move(part.mark, node)
+    if (!node) return
+    switch (part.kind) {
+      case 'field':
+        return isField(node) ? writeField(node, part.field) : undefined
+      case 'popover':
+        return void (node as HTMLElement).togglePopover(part.open)
+      case 'scroll':
+        this.scrolls.set(part.id, part)
+        return scrollNode(node, part)
+      case 'picture':
+        return this.pictures.show(node as Element, part)
+      case 'file':
+        return this.pictures.play(node as HTMLVideoElement, part)
+    }
+  }
+
+  /** False if a newer copy came first. */
+  async reveal(): Promise<boolean> {
+    const { fonts } = this.document
+    const loading = [...loadingStyles(this.document), ...this.pictures.loading]
+    await atMost(WHOLE_WITHIN_MS, fonts.status === 'loading' ? [...loading, fonts.ready] : loading)
+    if (this.retired) return false
+    this.scrollAgain()
+    // Entrances that the leader played long ago are not played again.
+    for (const animation of this.document.getAnimations()) {
+      if (animation.effect?.getComputedTiming().endTime !== Infinity) animation.finish()
+    }
+    this.player.iframe.style.opacity = '1'
+    this.previous?.retire()
+    this.previous = undefined
+    return true
+  }
+
+  private get document(): Document {
+    return this.player.iframe.contentDocument!
+  }
+
+  private change({ event }: Part<'dom'>): void {
+    sanitize(event, (id) => this.node(id)?.nodeName)
+    eachNodeIn(event, ({ id, attributes: { rr_scrollLeft: x = 0, rr_scrollTop: y = 0 } = {} }) => {
+      if (x || y) this.scrolls.set(id, { x: Number(x), y: Number(y) })
+    })
+    // rrweb keeps every event for seeking, and holds a selection back for a frame that never comes.
+    this.player['getCastFn']({ ...event, timestamp: 1 } as eventWithTime, true)()
+    this.player['emitter'].emit('flush')
+    if (event.type === EventType.FullSnapshot) {
+      this.document.addEventListener('load', () => this.scrollAgain(), true)
+    }
+  }
+
+  /** An offset is cut short while the pictures and styles that make the page tall are missing. */
+  private scrollAgain(): void {
+    for (const [id, offset] of this.scrolls) {
+      const node = this.node(id)
+      if (node) scrollNode(node, offset)
+      else this.scrolls.delete(id)
+    }
+  }
+
+  /** Drops this copy before it was ever seen, and gives the one that is still on screen. */
+  private giveWay(): Copy | undefined {
+    this.retire()
+    return this.previous
+  }
+
+  private retire(): void {
+    this.retired = true
+    this.player.timer.clear()
+    this.player.wrapper.remove()
+  }
+}

@@ -1,0 +1,102 @@
+// Fills a copy's images, canvases and videos with what the leader sends for them.
+import type { Part } from '@/lib/mirror/wire'
+import { writePlayback } from '@/page-script/common/media'
+
+export interface Viewing {
+  /** The preview, which makes no request. */
+  offline: boolean
+  /** False while a live view covers this one. */
+  shown: boolean
+}
+
+/** Keeps an image's place until its bytes come. */
+function spacer({ width, height }: Part<'picture'>): string {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"/>`
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`
+}
+
+export class Pictures {
+  readonly loading = new Set<Promise<void>>()
+  private readonly newest = new WeakMap<Element, Part<'picture'>>()
+  /** A video cannot be drawn on, so it plays the stream of a canvas. */
+  private readonly screens = new WeakMap<Element, HTMLCanvasElement>()
+  private readonly files = new Map<HTMLVideoElement, Part<'file'>>()
+
+  constructor(
+    private readonly viewing: Viewing,
+    private readonly onResize: () => void,
+  ) {}
+
+  show(element: Element, picture: Part<'picture'>): void {
+    this.newest.set(element, picture)
+    if (!picture.url || (this.viewing.offline && !picture.url.startsWith('data:'))) {
+      return element.localName === 'img'
+        ? element.setAttribute('srcset', spacer(picture))
+        : undefined
+    }
+    const image = Object.assign(new Image(), { src: picture.url })
+    const loading = new Promise<void>((resolve) => {
+      image.onload = () => resolve(this.draw(element, image, picture))
+      image.onerror = () => resolve()
+    }).finally(() => this.loading.delete(loading))
+    this.loading.add(loading)
+  }
+
+  /** The output plays a video file itself, at the file's own rate, and in silence. */
+  play(video: HTMLVideoElement, file: Part<'file'>): void {
+    if (this.viewing.offline || video.localName !== 'video') return
+    if (file.url !== (this.files.get(video)?.url ?? '')) {
+      Object.assign(video, { srcObject: null, src: file.url, muted: true, playsInline: true })
+      this.screens.delete(video)
+    }
+    this.files.set(video, file)
+    if (!this.playsItself(video)) return
+    // Under a live view it only stands ready, so that the phone decodes one copy less.
+    if (this.viewing.shown || file.playback.paused) writePlayback(video, file.playback)
+    else video.pause()
+  }
+
+  /** Follows a change between live and stream. */
+  resume(): void {
+    for (const [video, file] of this.files) {
+      if (video.isConnected) this.play(video, file)
+      else this.files.delete(video)
+    }
+  }
+
+  private playsItself(video: HTMLVideoElement): boolean {
+    return !!this.files.get(video)?.url && !video.error && !video.srcObject
+  }
+
+  private draw(element: Element, image: HTMLImageElement, picture: Part<'picture'>): void {
+    if (element.localName === 'img') {
+      if (this.newest.get(element) !== picture) return
+      // The density gives it the leader's natural size, whatever size the bytes have.
+      const density = image.naturalWidth / picture.width || 1
+      element.setAttribute(
+        'srcset',
+        `${picture.url.replace(/\s/g, encodeURIComponent)} ${density}x`,
+      )
+      return this.onResize()
+    }
+    const canvas = this.canvasFor(element, picture)
+    const pen = canvas?.getContext('2d')
+    if (!canvas || !pen) return
+    pen.clearRect(0, 0, canvas.width, canvas.height)
+    pen.drawImage(image, 0, 0, canvas.width, canvas.height)
+  }
+
+  private canvasFor(element: Element, size: Part<'picture'>): HTMLCanvasElement | null {
+    if (element.localName === 'canvas') return element as HTMLCanvasElement
+    const video = element as HTMLVideoElement
+    if (element.localName !== 'video' || this.playsItself(video)) return null
+    const canvas = this.screens.get(video) ?? document.createElement('canvas')
+    Object.assign(canvas, { width: size.width, height: size.height })
+    if (!this.screens.has(video)) {
+      this.screens.set(video, canvas)
+      Object.assign(video, { srcObject: canvas.captureStream(), muted: true, playsInline: true })
+      Object.assign(video, { autoplay: true })
+    }
+    return canvas
+  }
+}

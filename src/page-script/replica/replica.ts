@@ -1,0 +1,64 @@
+// Draws each streamed document in its slot, and swaps in a new one only once it is whole.
+import { EventType } from 'rrweb'
+import {
+  decode,
+  streamPart,
+  type Boot,
+  type FromReplica,
+  type StreamPart,
+  type ToReplica,
+} from '@/lib/mirror/wire'
+import type { Line } from '@/page-script/common/line'
+import { addPolicy } from '@/page-script/common/policy'
+import { Copy } from './copy'
+import type { Viewing } from './pictures'
+
+/** The frames that hold the copies inherit this, so nothing in a stream can run or navigate. */
+function policy(offline: boolean): string {
+  const sources = offline ? 'data:' : 'data: http: https:'
+  return [
+    "default-src 'none'; base-uri 'none'; form-action 'none'",
+    `style-src 'unsafe-inline' ${sources}`,
+    ...['img-src', 'font-src', 'media-src'].map((kind) => `${kind} ${sources}`),
+  ].join('; ')
+}
+
+export function showStream(
+  line: Line<FromReplica, ToReplica>,
+  { offline }: Extract<Boot, { role: 'replica' }>,
+): void {
+  const viewing: Viewing = { offline, shown: true }
+  /** The newest copy for each slot. A frame's slot is its parent's, a slash and its own id. */
+  const copies = new Map<string, Copy>()
+
+  function holderOf(slot: string): HTMLElement | null | undefined {
+    if (slot === '') return document.body
+    const cut = slot.lastIndexOf('/')
+    const frame = copies.get(slot.slice(0, cut))?.node(Number(slot.slice(cut + 1)))
+    return (frame as HTMLIFrameElement | null)?.contentDocument?.body
+  }
+
+  async function draw(slot: string, part: StreamPart): Promise<void> {
+    if (part.kind === 'dom' && part.event.type === EventType.FullSnapshot) {
+      const holder = holderOf(slot)
+      if (!holder) return
+      copies.set(slot, new Copy(holder, viewing, copies.get(slot)))
+      for (const [other, copy] of copies) if (!copy.isInPlace()) copies.delete(other)
+    }
+    const copy = copies.get(slot)
+    if (part.kind !== 'complete') return copy?.apply(part)
+    if ((await copy?.reveal()) && slot === '') line.send({ type: 'painted' })
+  }
+
+  addPolicy(policy(offline))
+  line.onReceive((message) => {
+    if (message.type === 'shown') {
+      viewing.shown = message.shown
+      return copies.forEach((copy) => copy.pictures.resume())
+    }
+    const part = decode(streamPart, message.part)
+    // A part that cannot be drawn is the page's doing, and spoils only its own picture.
+    if (part) draw(message.slot, part).catch((error) => console.warn(error))
+  })
+  line.send({ type: 'hello' })
+}

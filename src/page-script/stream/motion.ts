@@ -1,0 +1,107 @@
+// Streams canvases and videos as pictures, as often as their audience needs.
+import type { LeaderSettings } from '@/lib/mirror/wire'
+import { isFile, PLAYBACK_EVENTS, readPlayback } from '@/page-script/common/media'
+import { findAll, isOnScreen } from '@/page-script/common/roots'
+import { clearTimeout, now, setTimeout } from '@/page-script/common/time'
+import { wrap } from '@/page-script/common/wrap'
+import type { Leader } from '@/page-script/leader/types'
+import { pictureOf } from './bytes'
+import type { Recording } from './recording'
+
+/** With nobody looking, a picture is still kept fresh enough to change to. */
+const RATES: Record<LeaderSettings['audience'], { gapMs: number; maxSide: number }> = {
+  nobody: { gapMs: 1000, maxSide: 640 },
+  preview: { gapMs: 125, maxSide: 640 },
+  output: { gapMs: 33, maxSide: 1920 },
+}
+/** A canvas that is drawn from a worker or another frame is looked at this often. */
+const UNWATCHED_MS = 500
+const DRAWS = /^(draw|fill|stroke|clear|put|reset|blit)/
+
+const drawCounts = new WeakMap<object, number>()
+
+function countDraws(): void {
+  const contexts = [
+    CanvasRenderingContext2D,
+    window.WebGLRenderingContext,
+    window.WebGL2RenderingContext,
+  ]
+  for (const { prototype } of contexts.filter(Boolean)) {
+    for (const [name, { value }] of Object.entries(Object.getOwnPropertyDescriptors(prototype))) {
+      if (!DRAWS.test(name) || typeof value !== 'function') continue
+      wrap(prototype as CanvasRenderingContext2D, name as 'fill', (draw, { canvas }) => {
+        drawCounts.set(canvas, (drawCounts.get(canvas) ?? 0) + 1)
+        return draw()
+      })
+    }
+  }
+}
+
+/** Changes whenever the picture may have. Null while there is none. */
+function versionOf(source: HTMLCanvasElement | HTMLVideoElement): string | null {
+  if (!('currentTime' in source)) {
+    const draws = drawCounts.get(source) ?? `at ${Math.floor(now() / UNWATCHED_MS)}`
+    return `${source.width} ${source.height} ${draws}`
+  }
+  const showsPoster = source.poster !== '' && source.paused && source.currentTime === 0
+  const blank = showsPoster || source.seeking || source.readyState < source.HAVE_CURRENT_DATA
+  return blank ? null : `${source.currentSrc} ${source.currentTime}`
+}
+
+export function streamMotion(recording: Recording, leader: Leader): () => Promise<unknown> {
+  let timer: number | undefined
+  let sending: Promise<unknown> | null = null
+
+  async function sendPicture(source: HTMLCanvasElement | HTMLVideoElement): Promise<void> {
+    const isVideo = 'currentTime' in source
+    // The output plays a file by itself, so these pictures are for the preview or for when it cannot.
+    const spare = isVideo && isFile(source) && !source.paused
+    const { audience } = leader.settings
+    const { gapMs, maxSide } = RATES[spare && audience === 'output' ? 'preview' : audience]
+    const version = spare ? `at ${Math.floor(now() / gapMs)}` : versionOf(source)
+    if (version === null || !isOnScreen(source)) return
+    if (!recording.isNews(source, 'version', `${version} ${maxSide}`)) return
+
+    const { run } = recording
+    const width = isVideo ? source.videoWidth : source.width
+    const height = isVideo ? source.videoHeight : source.height
+    const type = isVideo ? 'image/jpeg' : 'image/webp'
+    const url = await pictureOf(source, { width, height }, maxSide, type)
+    if (url && recording.run === run && recording.isNews(source, 'picture', url)) {
+      recording.send({ kind: 'picture', id: recording.idOf(source)!, url, width, height })
+    }
+  }
+
+  /** One round at a time, so a slow phone sends fewer pictures rather than later ones. */
+  function sendPictures(): Promise<unknown> {
+    clearTimeout(timer)
+    const began = now()
+    const sources = recording.run ? findAll<HTMLCanvasElement>('canvas, video') : []
+    return (sending ??= Promise.all(sources.map(sendPicture)).finally(() => {
+      sending = null
+      const rest = began + RATES[leader.settings.audience].gapMs - now()
+      if (sources.length > 0) timer = setTimeout(sendPictures, rest)
+      else timer = undefined
+    }))
+  }
+
+  function sweep(): void {
+    for (const video of findAll<HTMLVideoElement>('video')) {
+      const url = isFile(video) ? video.currentSrc : ''
+      const playback = readPlayback(video)
+      const time = playback.paused ? playback.time : Math.floor(playback.time)
+      if (!recording.isNews(video, 'file', `${url} ${playback.paused} ${playback.rate} ${time}`))
+        continue
+      recording.send({ kind: 'file', id: recording.idOf(video)!, url, playback })
+    }
+    if (timer === undefined && !sending) void sendPictures()
+  }
+
+  countDraws()
+  recording.sweepOn(PLAYBACK_EVENTS, sweep)
+  leader.on('audience', sendPictures)
+  return () => {
+    sweep()
+    return sendPictures()
+  }
+}
