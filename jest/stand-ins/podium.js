@@ -16,7 +16,7 @@ const connected = { keys: false, pointer: false }
 const passwords = new Map()
 
 function reportOutput() {
-  outputDisplay.emit('onChange', state.held && state.display ? { output: state.display } : {})
+  outputDisplay.emit('onOutputChange', state.held && state.display ? { output: state.display } : {})
 }
 
 async function readPdf(uri, password) {
@@ -91,20 +91,20 @@ export const hardware = {
   /** Says whether the app took the key. */
   pressKey(key, { repeat = false, typing = false } = {}) {
     const taken = (typing ? state.whileTyping : state.keys).includes(key)
-    if (taken) keys.emit('onKey', { key, repeat, typing })
+    if (taken) keys.emit('onClaimedKey', { key, repeat, typing })
     return taken
   },
 
   /** Says whether the app took the signal. */
   sendPointer(kind, x, y, steps = 0) {
-    if (state.captured) pointer.emit('onSignal', { kind, x, y, steps })
+    if (state.captured) pointer.emit('onPointerSignal', { kind, x, y, steps })
     return state.captured
   },
 
   /** `device` is 'keys' or 'pointer'. */
   connect(device, isConnected = true) {
     connected[device] = isConnected
-    const events = { keys, pointer }[device]
-    events.emit('onConnection', { connected: isConnected })
+    if (device === 'keys') keys.emit('onKeyboardConnection', { connected: isConnected })
+    else pointer.emit('onPointerConnection', { connected: isConnected })
   },
 }

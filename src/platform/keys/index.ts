@@ -14,7 +14,7 @@ export const keys: Keys = {
   capture(claim, listener) {
     // A copy, so that two captures of one claim end apart.
     const own = { ...claim }
-    const subscription = nativeKeys.addListener('onKey', ({ key, repeat, typing }) => {
+    const subscription = nativeKeys.addListener('onClaimedKey', ({ key, repeat, typing }) => {
       if ((typing ? own.whileTyping : own.keys).includes(key)) listener({ key, repeat })
     })
     setClaims([...claims, own])
@@ -24,5 +24,5 @@ export const keys: Keys = {
     }
   },
 
-  watchConnection: (listener) => watchDevice(nativeKeys, listener),
+  watchConnection: (listener) => watchDevice(nativeKeys, 'onKeyboardConnection', listener),
 }

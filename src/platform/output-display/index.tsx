@@ -15,7 +15,7 @@ function setDisplay(next: DisplayInfo | null): void {
   for (const listener of [...listeners]) listener()
 }
 
-nativeOutputDisplay.addListener('onChange', ({ output }) => {
+nativeOutputDisplay.addListener('onOutputChange', ({ output }) => {
   if (!held || !output) return setDisplay(null)
   const { width, height, pixelRatio } = output
   setDisplay({ size: { width, height }, pixelRatio })

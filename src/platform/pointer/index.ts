@@ -6,7 +6,7 @@ const captures = new Set<object>()
 
 export const pointer: Pointer = {
   capture(listener) {
-    const subscription = nativePointer.addListener('onSignal', ({ kind, x, y, steps }) =>
+    const subscription = nativePointer.addListener('onPointerSignal', ({ kind, x, y, steps }) =>
       listener(kind === 'wheel' ? { kind, steps, x, y } : { kind, x, y }),
     )
     captures.add(subscription)
@@ -18,5 +18,5 @@ export const pointer: Pointer = {
     }
   },
 
-  watchConnection: (listener) => watchDevice(nativePointer, listener),
+  watchConnection: (listener) => watchDevice(nativePointer, 'onPointerConnection', listener),
 }
