@@ -19,14 +19,14 @@ export function FollowerView(props: PageViewProps): ReactElement {
 
   // The stream stays painted under the live view, so taking that away shows no gap.
   return (
-    <View pointerEvents="none">
+    <>
       <ReplicaView {...props} use="output" />
       {live && (
-        <View style={[StyleSheet.absoluteFill, { opacity: shown === 'live' ? 1 : 0 }]}>
+        <View aria-hidden={shown !== 'live'} testID="page-live" style={[StyleSheet.absoluteFill, { opacity: shown === 'live' ? 1 : 0 }]}>
           <LiveSurface key={live.load} {...props} live={live} seed={seed} />
         </View>
       )}
-    </View>
+    </>
   )
 }
 

@@ -1,5 +1,6 @@
 // One web page of a show: as the presenter drives it, or as the audience sees it.
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import type { Point } from '@/types/geometry'
 import { FollowerView } from './FollowerView'
 import { LeaderView } from './LeaderView'
@@ -11,14 +12,11 @@ export type LivePageProps = PageViewProps & {
 } & ({ view: 'leader'; url: string; scroll: Point | null } | { view: 'follower' | 'preview' })
 
 export function LivePage(props: LivePageProps): ReactElement {
-  const { pageId, viewport, scale } = props
-  const shared = { pageId, viewport, scale }
-  switch (props.view) {
-    case 'leader':
-      return <LeaderView key={pageId} {...props} />
-    case 'follower':
-      return <FollowerView key={pageId} {...shared} />
-    case 'preview':
-      return <ReplicaView key={pageId} {...shared} use="preview" />
-  }
+  return (
+    <View key={props.pageId} testID={`page-${props.view}`}>
+      {props.view === 'leader' && <LeaderView {...props} />}
+      {props.view === 'follower' && <FollowerView {...props} />}
+      {props.view === 'preview' && <ReplicaView {...props} use="preview" />}
+    </View>
+  )
 }
