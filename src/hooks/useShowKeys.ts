@@ -3,7 +3,9 @@ import { useEffect } from 'react'
 import { isShowAction, keyAction, keyEvent, SHOW_KEYS } from '@/lib/input/keys'
 import { keys } from '@/platform/keys'
 import type { KeyPress } from '@/platform/keys/types'
-import { closePanel, stopDrawing, toggleLaser, togglePanel } from '@/stores/console'
+import { closePanel, hideBar, stopDrawing, toggleLaser, togglePanel } from '@/stores/console'
+import { stopController } from '@/stores/controller'
+import { pageStatus, usePages } from '@/stores/pages'
 import { dispatch } from '@/stores/show'
 
 function onKey(press: KeyPress): void {
@@ -14,9 +16,17 @@ function onKey(press: KeyPress): void {
   if (action === 'close') {
     closePanel()
     stopDrawing()
+    stopController()
+    hideBar()
   }
 }
 
-export function useShowKeys(): void {
-  useEffect(() => keys.capture(SHOW_KEYS, onKey), [])
+const TYPING_KEYS = { ...SHOW_KEYS, keys: SHOW_KEYS.whileTyping }
+
+/** `pageId` is of the web page on stage, if there is one. */
+export function useShowKeys(pageId: string | null): void {
+  const typing = usePages(
+    (pages) => !keys.seesPageFields && pageId !== null && pageStatus(pageId, pages).typing,
+  )
+  useEffect(() => keys.capture(typing ? TYPING_KEYS : SHOW_KEYS, onKey), [typing])
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { BookmarksScreen } from '@/components/screens/BookmarksScreen'
 import { BrowserScreen } from '@/components/screens/BrowserScreen'
+import { DevicesScreen } from '@/components/screens/DevicesScreen'
 import { EditorScreen } from '@/components/screens/EditorScreen'
 import { ExportScreen } from '@/components/screens/ExportScreen'
 import { ImportBookmarksScreen } from '@/components/screens/ImportBookmarksScreen'
@@ -31,6 +32,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
+      <Tab.Screen name="Devices" component={DevicesScreen} />
     </Tab.Navigator>
   )
 }

@@ -8,6 +8,8 @@ interface ConsoleState {
   panel: Panel | null
   /** The next drag on the slide draws a highlight. */
   drawing: boolean
+  /** A single screen shows its bar of buttons and hints. */
+  bar: boolean
   /** An index into the sizes of the notes. It lasts from show to show. */
   notesStep: number
 }
@@ -15,6 +17,7 @@ interface ConsoleState {
 export const useConsole = create<ConsoleState>(() => ({
   panel: null,
   drawing: false,
+  bar: false,
   notesStep: 0,
 }))
 
@@ -28,6 +31,32 @@ export function togglePanel(wanted: Panel): void {
 
 export function stopDrawing(): void {
   useConsole.setState({ drawing: false })
+}
+
+const BAR_MS = { briefly: 2500, toRead: 6000 }
+let barTimer: ReturnType<typeof setTimeout> | undefined
+
+export function hideBar(): void {
+  clearTimeout(barTimer)
+  useConsole.setState({ bar: false })
+}
+
+export function wakeBar(stay: keyof typeof BAR_MS | 'untilUsed'): void {
+  clearTimeout(barTimer)
+  barTimer = stay === 'untilUsed' ? undefined : setTimeout(hideBar, BAR_MS[stay])
+  if (!useConsole.getState().bar) useConsole.setState({ bar: true })
+}
+
+/** A mouse calls the bar up, as in a video player, but never cuts its stay short. */
+export function onMouseMove(): void {
+  if (!useConsole.getState().bar || barTimer) wakeBar('briefly')
+}
+
+/** Puts away what was for the slide that has just gone. */
+export function leaveSlide(): void {
+  hideBar()
+  stopDrawing()
+  if (useConsole.getState().panel === 'keypad') closePanel()
 }
 
 /** The laser and the highlight both take the finger, so one puts the other away. */

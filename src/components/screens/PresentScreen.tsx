@@ -1,47 +1,36 @@
-// A running show.
-import type { ReactElement } from 'react'
-import { useWindowDimensions, View } from 'react-native'
-import { ShowStage } from '@/components/features/stage/ShowStage'
+// A running show, in the colours of a dark room.
+import { StatusBar } from 'expo-status-bar'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/primitives/Action'
-import { Type } from '@/components/primitives/Type'
-import { useShowKeys } from '@/hooks/useShowKeys'
+import { EmptyState } from '@/components/primitives/EmptyState'
+import { ShowConsole } from '@/components/sections/ShowConsole'
 import { useShowSession } from '@/hooks/useShowSession'
-import { currentSlide, showMode } from '@/lib/show/selectors'
-import { displayWindow } from '@/platform/output-display'
-import { dispatch, useShow } from '@/stores/show'
+import { useShow } from '@/stores/show'
 import { output, PaletteContext, palettes } from '@/tokens/theme'
+import type { Size } from '@/types/geometry'
 import type { ScreenProps } from '@/types/routes'
 
 export function PresentScreen({ route, navigation }: ScreenProps<'Present'>): ReactElement {
   const problem = useShowSession(route.params)
   const show = useShow((store) => store.show)
-  const { width, height } = useWindowDimensions()
-  const single = !show || showMode(show) === 'single'
-  useShowKeys()
+  // Measured, since with a display connected iOS may give that display's size as the window's.
+  const [screen, setScreen] = useState<Size>()
   return (
     <PaletteContext value={palettes.ink}>
-      <View
-        testID={show ? `show-${showMode(show)}` : undefined}
-        style={{ flex: 1, backgroundColor: output.black }}
-      >
-        <ShowStage view="phone" size={{ width, height: single ? height - 50 : height / 2 }} />
-        {problem && <Type>{problem}</Type>}
-        {show && !single && (
-          <>
-            <Type testID="position">{`${show.index + 1} / ${show.slides.length}`}</Type>
-            <Type>{currentSlide(show).notes}</Type>
-            <Action label="Prev" onPress={() => dispatch({ action: 'prev' })} />
-            <Action label="Next" onPress={() => dispatch({ action: 'next' })} />
-            <Action label="Blank" onPress={() => dispatch({ action: 'blank' })} />
-          </>
+      <StatusBar hidden style="light" />
+      <View style={styles.screen} onLayout={({ nativeEvent }) => setScreen(nativeEvent.layout)}>
+        {show && screen && <ShowConsole show={show} screen={screen} />}
+        {!show && problem && (
+          <EmptyState icon="alert-circle" title="The show cannot start" message={problem}>
+            <Action label="Back" onPress={navigation.goBack} />
+          </EmptyState>
         )}
-        <View style={{ flexDirection: 'row' }}>
-          {show && single && (
-            <Action label="Open output window" onPress={() => void displayWindow.open?.()} />
-          )}
-          <Action label="End show" onPress={() => navigation.goBack()} />
-        </View>
       </View>
     </PaletteContext>
   )
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: output.black },
+})

@@ -56,6 +56,9 @@ const atEndOf = (row: Rect, { width, height }: Size): Rect => ({
   h: height,
 })
 
+/** What is left of a row beside the preview. */
+const beside = (row: Rect, preview: number): Rect => ({ ...row, w: row.w - preview - GAP })
+
 function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
   const cramped = area.h < Math.max(ROOMY_HEIGHT, area.w * 1.3)
   const tile = halfTile(area.w, aspect)
@@ -68,7 +71,8 @@ function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
     tools: TOOLS,
     transport: cramped ? 56 : 76,
   })
-  return { ...rows, cramped, preview: atEndOf(rows.next, tile) }
+  const next = beside(rows.next, cramped ? size.target : tile.width)
+  return { ...rows, next, cramped, preview: atEndOf(rows.next, tile) }
 }
 
 function landscape(area: Rect, aspect: number): ConsoleLayout {
@@ -78,6 +82,7 @@ function landscape(area: Rect, aspect: number): ConsoleLayout {
   return {
     ...stack(left, { stage: 'rest', slideBar: size.target, tools: TOOLS }),
     ...side,
+    next: beside(side.next, size.target),
     cramped: true,
     preview: atEndOf(side.next, halfTile(right.w, aspect)),
   }
@@ -101,6 +106,7 @@ function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
     ...stack(left, { stage, notes: 'rest', slideBar: bar }),
     ...side,
     cramped: false,
+    next: atEndOf(side.next, tile),
     preview: atEndOf(side.preview, tile),
   }
 }

@@ -63,7 +63,9 @@ export function shareTouches(wants: () => Wants, send: (copy: FramePointer) => v
     const { deltaY = 0 } = event as WheelEvent
     const byMouse = isFromMouse(event)
     if (event.type === 'pointerdown' && fingers === 0) taken = false
-    if (byMouse && MOUSE_COPIED.includes(event.type)) {
+    // Gestures need only a press and its drag; a controller needs all that the mouse does.
+    const isWanted = wants().mouse || event.type === 'pointerup' || buttons === 1
+    if (byMouse && isWanted && MOUSE_COPIED.includes(event.type)) {
       const init = { pointerId, pointerType, button, buttons, deltaY }
       copy(event.type as FramePointer['type'], event as MouseEvent, init)
     }

@@ -1,5 +1,6 @@
 // Keyboards and clickers on a phone. The native module takes the keys that any capture claims.
 import { nativeKeys, watchDevice } from '@modules/podium'
+import { Platform } from 'react-native'
 import type { KeyClaim, Keys } from './types'
 
 let claims: KeyClaim[] = []
@@ -11,6 +12,8 @@ function setClaims(next: KeyClaim[]): void {
 }
 
 export const keys: Keys = {
+  seesPageFields: Platform.OS !== 'ios',
+
   capture(claim, listener) {
     // A copy, so that two captures of one claim end apart.
     const own = { ...claim }

@@ -31,6 +31,8 @@ function reclaimFocusFromHungPages(): () => void {
 }
 
 export const keys: Keys = {
+  seesPageFields: true,
+
   capture(claim, listener) {
     let lastInApp = 0
 

@@ -13,6 +13,8 @@ export interface KeyClaim {
 
 /** Hardware keyboards and clickers. Each function returns the function that undoes it. */
 export interface Keys {
+  /** False where `capture` cannot tell by itself that a text field in a page has focus. */
+  seesPageFields: boolean
   /** Takes the claimed keys, wherever the focus is, unless Ctrl, Alt or Meta is down. */
   capture(claim: KeyClaim, listener: (press: KeyPress) => void): () => void
   /** Reports at once, then on each change, whether a keyboard or clicker is known to be there. */

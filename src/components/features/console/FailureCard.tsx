@@ -1,0 +1,38 @@
+// Tells the presenter that the slide on stage did not load, and offers to try again.
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Action } from '@/components/primitives/Action'
+import { Glyph } from '@/components/primitives/Glyph'
+import { Type } from '@/components/primitives/Type'
+import { failureText } from '@/lib/console/words'
+import { currentId } from '@/lib/show/selectors'
+import type { Show } from '@/lib/show/types'
+import { usePage } from '@/stores/pages'
+import { dispatch } from '@/stores/show'
+import { radius, size, space, usePalette } from '@/tokens/theme'
+
+export function FailureCard({ show }: { show: Show }): ReactElement {
+  const palette = usePalette()
+  const { failure } = usePage(currentId(show))
+  return (
+    <View style={[styles.card, { backgroundColor: palette.panel }]}>
+      <Glyph name="alert-triangle" tone="warning" />
+      <Type role="alert" style={styles.words}>
+        {failureText(show, failure)}
+      </Type>
+      <Action kind="filled" label="Retry" onPress={() => dispatch({ action: 'retry' })} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxWidth: size.sheet,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.medium,
+    padding: space.medium,
+    borderRadius: radius.box,
+  },
+  words: { flexShrink: 1, flexGrow: 1 },
+})

@@ -1,0 +1,101 @@
+// The Projector Preview: what the audience sees, in a window that can be dragged and folded away.
+import { useEffect, useMemo, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import { ShowStage } from '@/components/features/stage/ShowStage'
+import { Glyph } from '@/components/primitives/Glyph'
+import { Tappable } from '@/components/primitives/Tappable'
+import { dialogs } from '@/platform/dialog'
+import { radius, size, space, usePalette } from '@/tokens/theme'
+import type { Rect } from '@/types/geometry'
+
+interface Props {
+  /** Its size when open, and where it starts. */
+  home: Rect
+  /** It cannot be dragged out of here. */
+  bounds: Rect
+  startsCollapsed: boolean
+}
+
+export function FloatingPreview({ home, bounds, startsCollapsed }: Props): ReactElement {
+  const palette = usePalette()
+  const [chosen, setChosen] = useState<boolean>()
+  const collapsed = chosen ?? startsCollapsed
+  const open = useMemo(() => ({ width: home.w, height: home.h }), [home.w, home.h])
+  const { width, height } = collapsed ? { width: size.target, height: size.target } : open
+  // It folds into its top right corner, so the button stays under the finger.
+  const start = { x: home.x + home.w - width, y: home.y }
+  const least = { x: bounds.x - start.x, y: bounds.y - start.y }
+  const most = { x: least.x + bounds.w - width, y: least.y + bounds.h - height }
+
+  const moved = useSharedValue({ x: 0, y: 0 })
+  useEffect(() => moved.set({ x: 0, y: 0 }), [moved, home.x, home.y])
+
+  function inBounds(by: { x: number; y: number }): { x: number; y: number } {
+    'worklet'
+    const { x, y } = moved.get()
+    return {
+      x: Math.max(least.x, Math.min(most.x, x + by.x)),
+      y: Math.max(least.y, Math.min(most.y, y + by.y)),
+    }
+  }
+
+  const drag = usePanGesture({
+    minDistance: space.small,
+    onUpdate({ changeX, changeY }) {
+      'worklet'
+      moved.set(inBounds({ x: changeX, y: changeY }))
+    },
+  })
+  const position = useAnimatedStyle(() => {
+    moved.get()
+    const { x, y } = inBounds({ x: 0, y: 0 })
+    return { transform: [{ translateX: x }, { translateY: y }] }
+  })
+
+  return (
+    <Animated.View
+      testID="projector-preview"
+      role="group"
+      aria-label="Projector Preview"
+      style={[styles.window, { left: start.x, top: start.y, width, height }, position]}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          {!collapsed && (
+            <View {...dialogs.unreachable}>
+              <ShowStage view="preview" size={open} />
+            </View>
+          )}
+          <View style={[styles.edge, { borderColor: palette.accentLine }]} />
+          <Tappable
+            aria-label={collapsed ? 'Show Projector Preview' : 'Collapse Projector Preview'}
+            aria-expanded={!collapsed}
+            onPress={() => setChosen(!collapsed)}
+            style={[styles.button, collapsed && { backgroundColor: palette.panel }]}
+          >
+            <View style={[styles.disc, !collapsed && { backgroundColor: palette.scrim }]}>
+              <Glyph name={collapsed ? 'monitor' : 'minimize-2'} size={collapsed ? 20 : 14} />
+            </View>
+          </Tappable>
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', borderRadius: radius.box, overflow: 'hidden' },
+  edge: { ...StyleSheet.absoluteFill, borderWidth: 1, borderRadius: radius.box },
+  button: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: { padding: space.tight + space.hair, borderRadius: radius.round },
+})

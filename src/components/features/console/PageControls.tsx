@@ -1,0 +1,25 @@
+// What a browser's own buttons would do for the page on stage.
+import type { ReactElement } from 'react'
+import type { Show } from '@/lib/show/types'
+import { togglePanel, useConsole } from '@/stores/console'
+import { page, usePage } from '@/stores/pages'
+import { dispatch } from '@/stores/show'
+import { ToolButton } from './ToolButton'
+
+export function PageControls({ show, pageId }: { show: Show; pageId: string }): ReactElement {
+  const { canGoBack } = usePage(pageId)
+  const keypadOpen = useConsole((state) => state.panel === 'keypad')
+  return (
+    <>
+      <ToolButton
+        label="Back"
+        icon="arrow-left"
+        disabled={!canGoBack && !show.link}
+        onPress={() => dispatch({ action: 'back' })}
+      />
+      <ToolButton label="Reload" icon="rotate-cw" onPress={() => page(pageId).reload()} />
+      <ToolButton label="Reset" icon="home" onPress={() => dispatch({ action: 'reset' })} />
+      <ToolButton label="Keys" icon="type" on={keypadOpen} onPress={() => togglePanel('keypad')} />
+    </>
+  )
+}
