@@ -1,6 +1,7 @@
 // The audience's side: plugs the output window in and out, and reads its pixels.
 import type { Page } from '@playwright/test'
 import { PNG } from 'pngjs'
+import { openTools } from './show'
 
 export const FULL_HD = { width: 1920, height: 1080 }
 
@@ -8,6 +9,7 @@ export type Rgb = [red: number, green: number, blue: number]
 
 /** Opens the output window from a running show, and gives that window. */
 export async function plugDisplay(phone: Page, size = FULL_HD): Promise<Page> {
+  await openTools(phone)
   const [output] = await Promise.all([
     phone.waitForEvent('popup'),
     phone.getByRole('button', { name: 'Open output window' }).press('Enter'),

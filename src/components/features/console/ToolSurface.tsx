@@ -26,14 +26,21 @@ interface Props {
 
 export function LaserSurface({ frame, twoFingers }: Props): ReactElement {
   const point = (at: Point): void => pointLaser(at, frame)
-  const follow = { disableReanimated: true, onBegin: point, onUpdate: point, onFinalize: liftLaser }
   const drag = usePanGesture({
-    ...follow,
+    disableReanimated: true,
     minDistance: 0,
     maxPointers: 1,
     simultaneousWith: twoFingers.gestures,
+    onBegin: point,
+    onUpdate: point,
+    onFinalize: liftLaser,
   })
-  const hover = useHoverGesture({ ...follow, simultaneousWith: twoFingers.gestures })
+  const hover = useHoverGesture({
+    disableReanimated: true,
+    simultaneousWith: twoFingers.gestures,
+    onUpdate: point,
+    onFinalize: liftLaser,
+  })
   const gesture = useSimultaneousGestures(drag, hover)
   return (
     <GestureDetector gesture={gesture}>
