@@ -25,7 +25,11 @@ jest.mock('expo-secure-store', () => require('./stand-ins/secure-store'))
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
     const { exec, all } = require('@/data/memory-repository').nodeConnection()
-    return { execAsync: exec, getAllAsync: all }
+    const prepareAsync = async (sql) => ({
+      executeAsync: async (params) => ({ getAllAsync: () => all(sql, params) }),
+      finalizeAsync: async () => undefined,
+    })
+    return { execAsync: exec, prepareAsync }
   },
 }))
 

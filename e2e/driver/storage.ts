@@ -3,6 +3,9 @@ import { expect, type Page, type Worker } from '@playwright/test'
 import { APP_URL } from '../../desktop/manifest'
 import type { RunningApp } from './launch'
 
+/** A page that shares the app's storage and runs none of its code. */
+export const BLANK_PAGE = new URL('output.html', APP_URL).href
+
 /** The names in a folder of app storage. */
 export function storedNames(phone: Page, folder: 'files' | 'cache'): Promise<string[]> {
   return phone.evaluate(async (name) => {
@@ -12,10 +15,16 @@ export function storedNames(phone: Page, folder: 'files' | 'cache'): Promise<str
   }, folder)
 }
 
-export async function removeStored(phone: Page, folder: 'files' | 'cache'): Promise<void> {
-  await phone.evaluate(async (name) => {
-    await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true })
-  }, folder)
+/** Quits the app, runs `change` in the browser on the root of its storage, and starts it again. */
+export async function whileClosed(
+  phone: Page,
+  change: (root: FileSystemDirectoryHandle) => Promise<unknown>,
+): Promise<void> {
+  await phone.goto(BLANK_PAGE)
+  const root = await phone.evaluateHandle(() => navigator.storage.getDirectory())
+  // The app's workers let go of their files a moment after its page has gone.
+  await expect(() => root.evaluate(change)).toPass()
+  await phone.goto(APP_URL)
 }
 
 function databaseWorker(phone: Page): Worker {
@@ -37,12 +46,13 @@ async function spoilWrites(phone: Page, count: number, fault: string): Promise<v
   }`)
 }
 
-/** The disk is full after `count` more writes by the database. */
+/** After `count` more writes by the database, none of its files can grow. */
 export const fillDisk = (phone: Page, count = 0): Promise<void> =>
   spoilWrites(
     phone,
     count,
-    `throw new DOMException('No space available for this operation', 'QuotaExceededError')`,
+    `if ((args[1]?.at ?? 0) + args[0].byteLength > this.getSize())
+      throw new DOMException('No space available for this operation', 'QuotaExceededError')`,
   )
 
 export const freeDisk = (phone: Page): Promise<void> => spoilWrites(phone, Infinity, '')

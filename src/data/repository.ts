@@ -3,14 +3,22 @@ import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { createRepository } from './create-repository'
 import { queryClient } from './query-client'
-import type { SqlConnection } from './sql'
+import type { SqlConnection, SqlValue } from './sql'
 import { removeStoredFiles } from './stored-files'
 
 async function connect(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('presentations.db')
   return {
     exec: (sql) => database.execAsync(sql),
-    all: (sql, params = []) => database.getAllAsync(sql, [...params]),
+    async all<Row>(sql: string, params: readonly SqlValue[] = []) {
+      const statement = await database.prepareAsync(sql)
+      try {
+        return await (await statement.executeAsync<Row>([...params])).getAllAsync()
+      } finally {
+        // After a failure this fails too, and would hide the error that names the cause.
+        await Promise.allSettled([statement.finalizeAsync()])
+      }
+    },
   }
 }
 
