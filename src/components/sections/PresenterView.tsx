@@ -6,7 +6,7 @@ import { FailureCard } from '@/components/features/console/FailureCard'
 import { FloatingPreview } from '@/components/features/console/FloatingPreview'
 import { NextSlide } from '@/components/features/console/NextSlide'
 import { Notes } from '@/components/features/console/Notes'
-import { hasSlideBar, SlideBar } from '@/components/features/console/SlideBar'
+import { SlideBar } from '@/components/features/console/SlideBar'
 import { ToolRow } from '@/components/features/console/ToolRow'
 import { Transport } from '@/components/features/console/Transport'
 import { Type } from '@/components/primitives/Type'
@@ -33,8 +33,14 @@ export function PresenterView({ show, layout, safe, onEnd }: Props): ReactElemen
   return (
     <>
       <ConsoleHeader show={show} onEnd={onEnd} style={placed(layout.header)} />
-      {notice && (
-        <View style={[placed(layout.stage), styles.notice, { borderColor: palette.accent }]}>
+      <View
+        style={[
+          placed(layout.stage),
+          styles.notice,
+          { borderColor: notice ? palette.accent : palette.line },
+        ]}
+      >
+        {notice && (
           <Type
             role="status"
             look="label"
@@ -42,8 +48,8 @@ export function PresenterView({ show, layout, safe, onEnd }: Props): ReactElemen
           >
             {notice}
           </Type>
-        </View>
-      )}
+        )}
+      </View>
       {show.failed && (
         <View style={[placed(layout.stage), styles.failure]}>
           <FailureCard show={show} />
@@ -60,7 +66,7 @@ export function PresenterView({ show, layout, safe, onEnd }: Props): ReactElemen
       <View style={placed(layout.notes)}>
         <Notes slide={currentSlide(show)} />
       </View>
-      {hasSlideBar(show) && <SlideBar show={show} style={placed(layout.slideBar)} />}
+      {layout.slideBar.h > 0 && <SlideBar show={show} style={placed(layout.slideBar)} />}
       <ToolRow show={show} style={placed(layout.tools)} />
       <Transport show={show} style={placed(layout.transport)} />
       <FloatingPreview home={layout.preview} bounds={safe} startsCollapsed={layout.cramped} />
@@ -73,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: space.small,
-    borderWidth: space.hair,
+    borderWidth: 1,
     pointerEvents: 'none',
   },
   words: { paddingHorizontal: space.small, paddingVertical: space.tight, borderRadius: radius.box },

@@ -9,12 +9,12 @@ import { OpenOutputButton } from '@/components/features/console/OpenOutputButton
 import { hasSlideBar, SlideBar } from '@/components/features/console/SlideBar'
 import { ToolButton } from '@/components/features/console/ToolButton'
 import { ToolRow } from '@/components/features/console/ToolRow'
-import { Transport } from '@/components/features/console/Transport'
-import { Action } from '@/components/primitives/Action'
+import { GlyphAction } from '@/components/primitives/GlyphAction'
 import { placed } from '@/lib/console/layout'
 import { currentSlide } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { closePanel } from '@/stores/console'
+import { dispatch } from '@/stores/show'
 import { size, space } from '@/tokens/theme'
 import type { Rect } from '@/types/geometry'
 
@@ -49,10 +49,21 @@ export function ToolsOverlay({ show, safe, onEnd }: Props): ReactElement {
                 onPress={() => setPeeking(!peeking)}
               />
             </ToolRow>
-            <Transport show={show} style={styles.tall} />
             <View style={styles.last}>
-              <OpenOutputButton style={styles.grow} />
-              <Action label="Close" onPress={closePanel} style={styles.grow} />
+              <GlyphAction
+                label="Prev"
+                icon="chevron-left"
+                onPress={() => dispatch({ action: 'prev' })}
+              />
+              <GlyphAction
+                label="Next"
+                icon="chevron-right"
+                onPress={() => dispatch({ action: 'next' })}
+              />
+              <View style={styles.middle}>
+                <OpenOutputButton />
+              </View>
+              <GlyphAction label="Close" icon="x" onPress={closePanel} />
             </View>
           </ScrollView>
         </Frosted>
@@ -71,7 +82,7 @@ const styles = StyleSheet.create({
   panel: { width: '100%', flexShrink: 1 },
   rows: { gap: space.small },
   notes: { height: 3 * size.target },
-  tall: { height: size.button + space.hair },
-  last: { flexDirection: 'row', gap: space.small },
-  grow: { flexGrow: 1 },
+  tall: { height: size.button },
+  last: { flexDirection: 'row', alignItems: 'center' },
+  middle: { flex: 1, paddingHorizontal: space.tight },
 })

@@ -7,6 +7,8 @@ import type { Rect, Size } from '@/types/geometry'
 const GAP = space.small
 const HEADER = 52
 const TOOLS = 52
+/** The strip of words above the next slide and the preview. */
+export const CAPTION = 24
 /** A screen lower than this has no room for a large next slide and an open preview. */
 const ROOMY_HEIGHT = 640
 
@@ -45,9 +47,14 @@ function columns(area: Rect, leftWidth: number): [Rect, Rect] {
   return [{ ...area, w: leftWidth }, right]
 }
 
-/** The largest picture that takes half of a row of that width. */
+/** The largest picture that fits in `box` under its caption. */
+function tileIn(box: Size, aspect: number): Size {
+  const picture = frameSize({ ...box, height: box.height - CAPTION }, aspect)
+  return { ...picture, height: picture.height + CAPTION }
+}
+
 const halfTile = (width: number, aspect: number): Size =>
-  frameSize({ width: (width - GAP) / 2, height: width * 0.35 }, aspect)
+  tileIn({ width: (width - GAP) / 2, height: width * 0.4 + CAPTION }, aspect)
 
 const atEndOf = (row: Rect, { width, height }: Size): Rect => ({
   x: row.x + row.w - width,
@@ -77,7 +84,10 @@ function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
 
 function landscape(area: Rect, aspect: number): ConsoleLayout {
   const stageHeight = area.h - size.target - TOOLS - 2 * GAP
-  const [left, right] = columns(area, Math.min(area.w * 0.6, area.w - 288, stageHeight * 2))
+  const [left, right] = columns(
+    area,
+    Math.min(area.w * 0.6, area.w - 288, stageHeight * Math.max(aspect, 1.4)),
+  )
   const side = stack(right, { header: HEADER, next: size.target, notes: 'rest', transport: 56 })
   return {
     ...stack(left, { stage: 'rest', slideBar: size.target, tools: TOOLS }),
@@ -90,24 +100,23 @@ function landscape(area: Rect, aspect: number): ConsoleLayout {
 
 function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
   const [left, right] = columns(area, area.w - Math.max(320, area.w * 0.32))
-  const transport = 88
-  const tileHeight = (area.h - HEADER - TOOLS - transport - 5 * GAP) / 2
-  const tile = frameSize({ width: right.w, height: tileHeight }, aspect)
-  const { spare: _spare, ...side } = stack(right, {
+  const tools = TOOLS + GAP
+  const leastTransport = 64
+  const height = (area.h - HEADER - tools - leastTransport - 4 * GAP) / 2
+  const tile = tileIn({ width: right.w, height }, aspect)
+  const side = stack(right, {
     header: HEADER,
     next: tile.height,
     preview: tile.height,
-    spare: 'rest',
-    tools: TOOLS,
-    transport,
+    tools,
+    transport: 'rest',
   })
   const stage = Math.min(left.w / aspect, area.h * 0.64)
   return {
     ...stack(left, { stage, notes: 'rest', slideBar: bar }),
     ...side,
     cramped: false,
-    next: atEndOf(side.next, tile),
-    preview: atEndOf(side.preview, tile),
+    preview: atEndOf(side.preview, { ...tile, width: right.w }),
   }
 }
 

@@ -6,9 +6,12 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { ShowStage } from '@/components/features/stage/ShowStage'
 import { Glyph } from '@/components/primitives/Glyph'
 import { Tappable } from '@/components/primitives/Tappable'
+import { Type } from '@/components/primitives/Type'
+import { CAPTION } from '@/lib/console/layout'
 import { dialogs } from '@/platform/dialog'
 import { radius, size, space, usePalette } from '@/tokens/theme'
 import type { Rect } from '@/types/geometry'
+import { MOST_TEXT_SCALE } from './ToolButton'
 
 interface Props {
   /** Its size when open, and where it starts. */
@@ -22,8 +25,11 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
   const palette = usePalette()
   const [chosen, setChosen] = useState<boolean>()
   const collapsed = chosen ?? startsCollapsed
-  const open = useMemo(() => ({ width: home.w, height: home.h }), [home.w, home.h])
-  const { width, height } = collapsed ? { width: size.target, height: size.target } : open
+  const stage = useMemo(
+    () => <ShowStage view="preview" size={{ width: home.w, height: home.h - CAPTION }} />,
+    [home.w, home.h],
+  )
+  const [width, height] = collapsed ? [size.target, size.target] : [home.w, home.h]
   // It folds into its top right corner, so the button stays under the finger.
   const start = { x: home.x + home.w - width, y: home.y }
   const least = { x: bounds.x - start.x, y: bounds.y - start.y }
@@ -62,22 +68,31 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
       style={[styles.window, { left: start.x, top: start.y, width, height }, position]}
     >
       <GestureDetector gesture={drag}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.panel }]}
+        >
           {!collapsed && (
-            <View {...dialogs.unreachable}>
-              <ShowStage view="preview" size={open} />
-            </View>
+            <>
+              <Type
+                look="label"
+                tone="textSoft"
+                maxFontSizeMultiplier={MOST_TEXT_SCALE}
+                style={styles.caption}
+              >
+                Projector
+              </Type>
+              <View {...dialogs.unreachable}>{stage}</View>
+            </>
           )}
-          <View style={[styles.edge, { borderColor: palette.accentLine }]} />
+          <View style={[styles.edge, { borderColor: palette.lineStrong }]} />
           <Tappable
             aria-label={collapsed ? 'Show Projector Preview' : 'Collapse Projector Preview'}
             aria-expanded={!collapsed}
             onPress={() => setChosen(!collapsed)}
-            style={[styles.button, collapsed && { backgroundColor: palette.panel }]}
+            style={[styles.button, !collapsed && styles.inCaption]}
           >
-            <View style={[styles.disc, !collapsed && { backgroundColor: palette.scrim }]}>
-              <Glyph name={collapsed ? 'monitor' : 'minimize-2'} size={collapsed ? 20 : 14} />
-            </View>
+            <Glyph name={collapsed ? 'monitor' : 'minimize-2'} size={collapsed ? 20 : 14} />
           </Tappable>
         </View>
       </GestureDetector>
@@ -97,5 +112,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disc: { padding: space.tight + space.hair, borderRadius: radius.round },
+  inCaption: { paddingBottom: size.target - CAPTION, paddingLeft: space.gutter },
+  caption: { height: CAPTION, lineHeight: CAPTION, paddingLeft: space.small },
 })

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, type ViewProps } from 'react-native'
 import { Type } from '@/components/primitives/Type'
 import { clockText } from '@/lib/console/words'
+import { slideName } from '@/lib/deck/words'
 import { currentPageId, currentSlide } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dispatch } from '@/stores/show'
@@ -32,7 +33,7 @@ function VideoControls({ show }: { show: Show }): ReactElement {
         onPress={() => dispatch({ action: 'restart' })}
       />
       <ToolButton label="Stop" icon="square" onPress={() => dispatch({ action: 'stop' })} />
-      <Type look="figure" tone="textSoft" style={styles.time}>
+      <Type look="figure" tone="textSoft" style={styles.words}>
         {clockText(show.videoPositions[id] ?? video?.lastPositionSec ?? 0)}
       </Type>
     </>
@@ -49,10 +50,15 @@ export function SlideBar({ show, style }: Pick<ViewProps, 'style'> & { show: Sho
       role="toolbar"
       aria-label="This slide"
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
+
       style={style}
       contentContainerStyle={styles.row}
     >
+      {!hasSlideBar(show) && (
+        <Type tone="textSoft" numberOfLines={1} style={styles.words}>
+          {slideName(slide)}
+        </Type>
+      )}
       {slide.type === 'video' && <VideoControls show={show} />}
       {show.zoom && (
         <ToolButton
@@ -81,5 +87,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', gap: space.tight },
   // As wide for either word, so that its neighbours hold still.
   play: { minWidth: 2 * space.page },
-  time: { paddingHorizontal: space.tight },
+  words: { paddingHorizontal: space.tight },
 })

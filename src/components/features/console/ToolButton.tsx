@@ -13,7 +13,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   label: string
   icon: GlyphName
   on?: boolean
-  /** The word is under the icon, and the button shares its row equally with the others. */
+  /** The word is under the icon, and the button shares its row with the others. */
   tile?: boolean
 }
 
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.box,
   },
-  tile: { flex: 1, gap: space.hair },
+  tile: { flexGrow: 1, flexShrink: 1, gap: space.hair, paddingHorizontal: space.hair },
   chip: {
     flexDirection: 'row',
     gap: space.small,

@@ -17,14 +17,18 @@ export function Transport({
   const palette = usePalette()
   // At an end they stay pressable and do nothing, so that the keyboard's focus stays on them.
   const backTone = show.index > 0 || show.link ? 'text' : 'textSoft'
-  const onwardTone = nextSlide(show) ? 'onAccent' : 'textSoft'
-  const onward = nextSlide(show) ? palette.accentStrong : palette.raised
+  const more = nextSlide(show) !== null
   return (
     <View style={[styles.row, style]}>
       <Tappable
         row
         onPress={() => dispatch({ action: 'prev' })}
-        style={[styles.button, styles.prev, { backgroundColor: palette.panel }]}
+        style={[
+          styles.button,
+          styles.prev,
+          { borderColor: palette.line },
+          { backgroundColor: palette.raised },
+        ]}
       >
         <Glyph name="chevron-left" size={24} tone={backTone} />
         <Type look="subtitle" tone={backTone} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
@@ -34,12 +38,21 @@ export function Transport({
       <Tappable
         row
         onPress={() => dispatch({ action: 'next' })}
-        style={[styles.button, styles.next, { backgroundColor: onward }]}
+        style={[
+          styles.button,
+          styles.next,
+          { borderColor: palette.lineStrong },
+          { backgroundColor: more ? palette.panelStrong : palette.raised },
+        ]}
       >
-        <Type look="subtitle" tone={onwardTone} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        <Type
+          look="subtitle"
+          tone={more ? 'text' : 'textSoft'}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        >
           Next
         </Type>
-        <Glyph name="chevron-right" size={24} tone={onwardTone} />
+        <Glyph name="chevron-right" size={24} tone={more ? 'accent' : 'textFaint'} />
       </Tappable>
     </View>
   )
@@ -52,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.tight,
+    borderWidth: 1,
     borderRadius: radius.box,
   },
   prev: { flex: 2 },
