@@ -1,6 +1,6 @@
 // The table of imported documents.
 import type { ImportedDocument } from '@/types/deck'
-import { insertRows, type TableContext } from './sql'
+import { insertRows, updateRow, type TableContext } from './sql'
 import type { DocumentTable } from './types'
 
 const COLUMNS = ['id', 'originalName', 'kind', 'pageCount', 'status', 'errorMessage', 'path']
@@ -17,5 +17,9 @@ export function documentTable({ sql, newId }: TableContext): DocumentTable {
       await insertRows(sql, 'documents', COLUMNS, [{ ...document, id }])
       return id
     },
+
+    setStatus: (id, status) => updateRow(sql, 'documents', ['status'], id, { status }),
+
+    unfinished: () => sql.all("SELECT * FROM documents WHERE status = 'importing'"),
   }
 }

@@ -17,6 +17,7 @@ const PLAIN = [
 const JSON_VALUED = ['size', 'scroll', 'video', 'pdf']
 const FIXED = ['id', 'presentationId', 'type', 'createdAt']
 const EDITABLE = [...PLAIN, ...JSON_VALUED]
+const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))'
 const SMALLEST_GAP = 1e-6
 
 export const SLIDE_JSON = `json_object(
@@ -36,6 +37,22 @@ export function slideTable({ sql, newId, now, changed }: TableContext): SlideTab
       [id],
     )
     return row?.presentationId
+  }
+
+  /** Marks these slides and their decks as changed, and gives the decks. */
+  async function touchSlides(ids: readonly string[]): Promise<string[]> {
+    const rows = await sql.all<{ deck: string }>(
+      `SELECT DISTINCT presentationId AS deck FROM slides WHERE ${AMONG_IDS}`,
+      [JSON.stringify(ids)],
+    )
+    for (const { deck } of rows) await touch(deck)
+    for (const id of ids) changed(['slide', id])
+    return rows.map((row) => row.deck)
+  }
+
+  async function removeMany(ids: readonly string[]): Promise<void> {
+    for (const deck of await touchSlides(ids)) changed(['presentation', deck])
+    await sql.all(`DELETE FROM slides WHERE ${AMONG_IDS}`, [JSON.stringify(ids)])
   }
 
   /** Positions for `count` slides that are to follow the first `index` slides other than `except`. */
@@ -84,6 +101,11 @@ export function slideTable({ sql, newId, now, changed }: TableContext): SlideTab
       return (await selectJson<Slide[]>(sql, query, [JSON.stringify(ids)])) ?? []
     },
 
+    async ofDocument(docId) {
+      const query = `SELECT json_group_array(${SLIDE_JSON} ORDER BY pageNumber) FROM slides WHERE docId = ?`
+      return (await selectJson<Slide[]>(sql, query, [docId])) ?? []
+    },
+
     async add({ presentationId, afterSlideId }, slides) {
       const index = await countThrough(presentationId, afterSlideId)
       const positions = await roomAt(presentationId, index, slides.length)
@@ -110,6 +132,17 @@ export function slideTable({ sql, newId, now, changed }: TableContext): SlideTab
       changed(['slide', id])
     },
 
+    async updateMany(patches) {
+      const names = EDITABLE.filter((name) => name in (patches[0] ?? {}))
+      if (names.length === 0) return
+      await sql.all(
+        `UPDATE slides SET ${names.map((name) => `${name} = patch.value ->> '${name}'`).join()}
+         FROM json_each(?) AS patch WHERE slides.id = patch.value ->> 'id'`,
+        [JSON.stringify(patches)],
+      )
+      await touchSlides(patches.map((patch) => patch.id))
+    },
+
     async move(id, toIndex) {
       const deck = await deckOf(id)
       if (!deck) return
@@ -120,12 +153,7 @@ export function slideTable({ sql, newId, now, changed }: TableContext): SlideTab
       changed(['presentation', deck])
     },
 
-    async remove(id) {
-      const deck = await deckOf(id)
-      if (!deck) return
-      await sql.all('DELETE FROM slides WHERE id = ?', [id])
-      await touch(deck)
-      changed(['presentation', deck], ['slide', id])
-    },
+    remove: (id) => removeMany([id]),
+    removeMany,
   }
 }

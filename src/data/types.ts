@@ -38,11 +38,16 @@ export interface SlideTable {
   list(presentationId: string): Promise<Slide[]>
   /** In the order of `ids`, less those that do not exist. */
   getMany(ids: readonly string[]): Promise<Slide[]>
+  /** Of every deck, by page number. */
+  ofDocument(docId: string): Promise<Slide[]>
   /** Returns the new ids in order. */
   add(placement: Placement, slides: readonly NewSlide[]): Promise<string[]>
   update(id: string, patch: SlidePatch): Promise<void>
+  /** In one statement. Every patch must set the same fields. */
+  updateMany(patches: readonly (SlidePatch & { id: string })[]): Promise<void>
   move(id: string, toIndex: number): Promise<void>
   remove(id: string): Promise<void>
+  removeMany(ids: readonly string[]): Promise<void>
 }
 
 export interface PresetTable {
@@ -55,6 +60,9 @@ export interface PresetTable {
 export interface DocumentTable {
   get(id: string): Promise<ImportedDocument | null>
   add(document: Omit<ImportedDocument, 'id'>): Promise<string>
+  setStatus(id: string, status: ImportedDocument['status']): Promise<void>
+  /** Those whose status is still `importing`. */
+  unfinished(): Promise<ImportedDocument[]>
 }
 
 export interface BookmarkTable {
