@@ -5,12 +5,13 @@ const project = (system) => ({
   testMatch: ['**/*.jest.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {
+    '^@script/(.*\\.txt)$': '<rootDir>/generated/text/$1',
     '^@script/(.*)$': '<rootDir>/generated/text/$1.js',
     '^@phone/(.*)$': '<rootDir>/jest/$1',
   },
   // These ship only as ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|htmlparser2|entities|dom(handler|utils|elementtype|-serializer))',
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|birpc|htmlparser2|entities|dom(handler|utils|elementtype|-serializer))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

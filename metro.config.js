@@ -10,7 +10,7 @@ const REPLACED = new Map([
 bundleScripts()
 
 const config = getDefaultConfig(__dirname)
-config.resolver.assetExts.push('wasm')
+config.resolver.assetExts.push('wasm', 'txt')
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,

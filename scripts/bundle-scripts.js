@@ -1,5 +1,6 @@
 // Bundles each `NAME.entry.ts`: code that runs in a web page or a worker, outside Metro's reach.
-// The desktop loads it as `/scripts/NAME.js`; a phone imports its text from `@script/NAME`.
+// The desktop loads it as `/scripts/NAME.js`; a phone imports its text from `@script/NAME`,
+// or a large one as the asset `@script/NAME.txt`.
 const fs = require('node:fs')
 const path = require('node:path')
 const { buildSync } = require('esbuild')
@@ -26,12 +27,14 @@ function bundleScripts() {
     minify: true,
     format: 'iife',
     target: ['safari16.4', 'chrome100'],
+    loader: { '.bcmap': 'binary' },
     write: false,
     logLevel: 'error',
   })
   for (const dir of [SCRIPT_DIR, TEXT_DIR]) fs.mkdirSync(dir, { recursive: true })
   for (const file of outputFiles) {
     fs.writeFileSync(file.path, file.contents)
+    fs.writeFileSync(path.join(TEXT_DIR, `${path.parse(file.path).name}.txt`), file.contents)
     const textFile = path.join(TEXT_DIR, path.basename(file.path))
     fs.writeFileSync(textFile, `export default ${JSON.stringify(file.text)}\n`)
   }

@@ -11,6 +11,7 @@ import { PageDialogHost } from '@/components/features/web/PageDialogHost'
 import { LayerHost } from '@/components/primitives/Layer'
 import { ToastHost } from '@/components/primitives/ToastHost'
 import { queryClient } from '@/data/query-client'
+import { workshop } from '@/platform/workshop'
 import { startUp } from '@/stores/startup'
 import { fontFiles } from '@/tokens/fonts'
 import { GuardedNavigation } from './GuardedNavigation'
@@ -35,6 +36,7 @@ export function App(): ReactElement | null {
                 <PageDialogHost />
               </GuardedNavigation>
               <OutputHost />
+              <workshop.Host />
             </StoreGate>
             <ToastHost />
           </QueryClientProvider>

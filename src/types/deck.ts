@@ -51,8 +51,8 @@ export type PageLink = { rect: Rect } & ({ url: string } | { pageNumber: number 
 export interface PdfPage {
   links: PageLink[]
   notesSide: NotesSide
-  /** The title, notes and text read from the file, which tell the user's edits from its own. */
-  read: { title: string; notes: string; text: string }
+  /** The title and notes read from the file, which tell the user's edits from its own. */
+  read: { title: string; notes: string }
 }
 
 export interface Slide {

@@ -8,6 +8,8 @@ import { Sheet, type CloseSheet, type SheetProps } from './Sheet'
 interface Props<Result> extends Omit<SheetProps, 'children'> {
   field: FieldProps
   submitLabel: string
+  /** Keeps the spaces at the text's ends, as a password must. */
+  verbatim?: boolean
   /** Gets the trimmed text. What it throws is shown beside the field. */
   onSubmit: (text: string) => Promise<Result>
   /** Called after the sheet has closed. */
@@ -15,7 +17,7 @@ interface Props<Result> extends Omit<SheetProps, 'children'> {
 }
 
 export function PromptSheet<Result>(props: Props<Result>): ReactElement {
-  const { field, submitLabel, onSubmit, onDone, ...sheet } = props
+  const { field, submitLabel, verbatim, onSubmit, onDone, ...sheet } = props
   const { defaultValue = '', ...input } = field
   const [text, setText] = useState(defaultValue)
   const [error, setError] = useState<string>()
@@ -25,7 +27,7 @@ export function PromptSheet<Result>(props: Props<Result>): ReactElement {
     if (submitted) return
     setSubmitted(true)
     try {
-      const result = await onSubmit(text.trim())
+      const result = await onSubmit(verbatim ? text : text.trim())
       close(() => onDone?.(result))
     } catch (failure) {
       setError(describeError(failure))

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { DeleteSlideSheet } from '@/components/features/deck/SlideSheets'
+import { DocumentSettings } from '@/components/features/import/DocumentSettings'
 import { Action } from '@/components/primitives/Action'
 import { Group } from '@/components/primitives/Group'
 import { GroupRow } from '@/components/primitives/GroupRow'
@@ -55,6 +56,7 @@ export function SlideDetailScreen({ navigation, route }: ScreenProps<'SlideDetai
               <SlideTextFields slide={slide} onStep={step} />
               {slide.video && <VideoSettings slideId={slide.id} video={slide.video} />}
               <PresetList slide={slide} />
+              <DocumentSettings slide={slide} />
               {slide.type === 'web' && (
                 <Group label="Web page">
                   <GroupRow

@@ -2,9 +2,11 @@
 import { documents } from '@/platform/documents'
 import { picker } from '@/platform/picker'
 import { reportFailure } from '@/stores/toasts'
+import type { Slide } from '@/types/deck'
 import type { Placement } from '@/types/routes'
 import { importImage, importVideo } from './media'
 import { importPdf } from './pdf'
+import { replacePdfOf } from './pdf-replace'
 import { queueImports } from './queue'
 import type { Importer } from './types'
 
@@ -23,4 +25,12 @@ export function addFiles(kind: SlideFileKind, placement: Placement): void {
     .pick(kind, { multiple: true })
     .then((picked) => queueImports(picked, IMPORTERS[kind] ?? importPdf, placement))
     .catch(reportFailure('The files could not be opened'))
+}
+
+/** Picks the revision of the PDF behind `slide` and starts on it. False when none was picked. */
+export async function replacePdf(slide: Slide): Promise<boolean> {
+  documents.warm()
+  const picked = await picker.pick('pdf')
+  queueImports(picked, replacePdfOf(slide), { presentationId: slide.presentationId })
+  return picked.length > 0
 }

@@ -33,6 +33,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   const madeFiles: string[] = []
   const sentences: string[] = []
   let addedIds: string[] = []
+  let hasCommitted = false
   let passTurn = (): void => {}
 
   function cancel(): void {
@@ -50,6 +51,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
       stopIfCancelled()
       return change(tables)
     })
+    hasCommitted = true
     passTurn()
     return result
   }
@@ -101,6 +103,11 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
       return added
     },
 
+    async removeSlides() {
+      await repository.slides.removeMany(addedIds)
+      hasCommitted = false
+    },
+
     commit(change) {
       updateJob(id, { cancel: null })
       return write(change)
@@ -120,9 +127,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
       updateJob(id, { cancel: null })
     }
     if (!signal.aborted) return sentences.length > 0 ? 'info' : null
-    await repository.transaction(async ({ slides }) => {
-      for (const slideId of addedIds) await slides.remove(slideId)
-    })
+    await task.removeSlides()
     return null
   }
 
@@ -134,7 +139,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   async function finish(turn: Promise<void>): Promise<void> {
     const tone = await work(turn).catch((error: unknown) => {
       // What was said of slides that never arrived is not true.
-      if (addedIds.length === 0) sentences.length = 0
+      if (!hasCommitted) sentences.length = 0
       sentences.push(describeError(error))
       return 'error' as const
     })

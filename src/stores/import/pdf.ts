@@ -1,53 +1,98 @@
-// The PDF importer: one slide for each page.
-import { LIMITS } from '@/lib/deck/limits'
-import { openPdf, renderPages } from '@/stores/pictures'
-import type { DocumentKind } from '@/types/deck'
-import type { Importer, ImportTask } from './types'
+// The PDF importer. The slides go in as soon as the file opens; pictures and words follow.
+import { repository } from '@/data/repository'
+import type { NewSlide } from '@/data/types'
+import { pagePicture } from '@/lib/deck/picture'
+import { isEdited, pageFields, UNREAD, UNWRITTEN } from '@/lib/pdf/slide-fields'
+import { sideFor } from '@/lib/pdf/split'
+import { describeFaults } from '@/lib/pdf/words'
+import { renderPages } from '@/stores/pictures'
+import { useShow } from '@/stores/show'
+import type { DocumentKind, NotesSide } from '@/types/deck'
+import type { Size } from '@/types/geometry'
+import { admitPdf, chooseNotesSide } from './pdf-open'
+import { fillInSlides } from './pdf-reading'
+import type { Importer, ImportTask, NewDocument } from './types'
+
+/** A PDF in app storage that has passed its checks. */
+export interface AdmittedPdf {
+  path: string
+  name: string
+  kind: DocumentKind
+  sizes: readonly Size[]
+  notesSide: NotesSide
+}
+
+export function documentRow(pdf: AdmittedPdf, status: NewDocument['status']): NewDocument {
+  const { path, name, kind, sizes } = pdf
+  return { originalName: name, kind, pageCount: sizes.length, status, errorMessage: null, path }
+}
+
+/** Draws every page into the cache, with progress, and reports those that cannot be drawn. */
+export async function drawPages(
+  { path, sizes, notesSide }: AdmittedPdf,
+  task: ImportTask,
+  onPage?: () => void,
+): Promise<void> {
+  const report = (done: number): void =>
+    task.progress(`${done} of ${sizes.length} pages ready`, done / sizes.length)
+  const sources = sizes.map((size, index) =>
+    pagePicture({ file: path, pageNumber: index + 1, size }, sideFor(size, notesSide)),
+  )
+  report(0)
+  const undrawn = await renderPages(sources, {
+    signal: task.signal,
+    onProgress(done) {
+      if (!task.signal.aborted) report(done)
+      onPage?.()
+    },
+  })
+  describeFaults({ undrawn }).forEach(task.notify)
+}
+
+/** Slides that are on stage, or that the user has worked on, are not the import's to take back. */
+async function areInUse(slideIds: readonly string[]): Promise<boolean> {
+  const slides = await repository.slides.getMany(slideIds)
+  const worked = slides.some((slide) => isEdited(slide) || slide.presets.length > 0)
+  return worked || useShow.getState().show !== null
+}
 
 /** For a PDF that is already at a path from `task.newFile`, such as one printed from a deck. */
 export async function importStoredPdf(
   path: string,
-  source: { name: string; kind: DocumentKind },
+  { name, kind }: { name: string; kind: DocumentKind },
   task: ImportTask,
 ): Promise<void> {
-  const sizes = await openPdf(path)
-  if (sizes.length > LIMITS.documentPages) throw new Error('This PDF has over 300 pages.')
-  const read = { title: '', notes: '', text: '' }
-  await task.addSlides(
-    sizes.map((size, index) => ({
-      type: 'docPage',
-      title: `${source.name}, page ${index + 1}`,
-      sourceRef: path,
-      pageNumber: index + 1,
-      size,
-      pdf: { links: [], notesSide: 'none', read },
-    })),
-    {
-      originalName: source.name,
-      kind: source.kind,
-      pageCount: sizes.length,
-      status: 'ready',
-      errorMessage: null,
-      path,
-    },
+  const sizes = await admitPdf(path, task)
+  const notesSide = kind === 'pdf' ? await chooseNotesSide(path, sizes, task) : 'none'
+  const pdf = { path, name, kind, sizes, notesSide }
+  const slides = sizes.map((size, index): NewSlide => {
+    const pageNumber = index + 1
+    const page = {
+      fileName: name,
+      pageNumber,
+      notesSide: sideFor(size, notesSide),
+      details: UNREAD,
+    }
+    const { fields } = pageFields(UNWRITTEN, page)
+    return { type: 'docPage', sourceRef: path, pageNumber, size, ...fields }
+  })
+  const { slideIds, docId } = await task.addSlides(slides, documentRow(pdf, 'importing'))
+
+  // The reader waits for a first picture, since the deck cannot be presented before that.
+  let startReading = (): void => {}
+  const reading = new Promise<void>((resolve) => (startReading = resolve))
+    .then(() => fillInSlides(docId!, task.signal))
+    .then((faults) => faults.forEach(task.notify))
+  const drawing = drawPages(pdf, task, startReading)
+    .finally(startReading)
+    .then(() => task.progress('Reading titles and notes…', 1))
+
+  const failure = (await Promise.allSettled([drawing, reading])).find(
+    (outcome) => outcome.status === 'rejected',
   )
-  const part = { x: 0, y: 0, w: 1, h: 1 }
-  await renderPages(
-    sizes.map((size, index) => ({
-      kind: 'pdfPage',
-      file: path,
-      pageNumber: index + 1,
-      size,
-      part,
-    })),
-    {
-      signal: task.signal,
-      onProgress(done) {
-        if (!task.signal.aborted)
-          task.progress(`Page ${done} of ${sizes.length}`, done / sizes.length)
-      },
-    },
-  )
+  if (!failure) return
+  if (!(await areInUse(slideIds))) await task.removeSlides()
+  throw failure.reason
 }
 
 export const importPdf: Importer = async (file, task) =>

@@ -1,7 +1,7 @@
 // What the imports show: a card for each running job, and the messages of those that ended.
 import { create } from 'zustand'
+import type { StoredPage } from '@/lib/deck/picture'
 import type { NotesSide } from '@/types/deck'
-import type { Size } from '@/types/geometry'
 
 /** What a job waits for the user to say. */
 export type Question =
@@ -14,7 +14,7 @@ export type Question =
   | {
       kind: 'split'
       /** The page to preview. */
-      page: { file: string; pageNumber: number; size: Size }
+      page: StoredPage
       suggested: NotesSide
       answer(side: NotesSide): void
     }

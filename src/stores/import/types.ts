@@ -26,6 +26,8 @@ export interface ImportTask {
     slides: readonly NewSlide[],
     document?: NewDocument,
   ): Promise<{ slideIds: string[]; docId: string | null }>
+  /** Takes the added slides out again, and with them what was said about them. */
+  removeSlides(): Promise<void>
   /** In place of `addSlides`, for a change that Cancel cannot take back. */
   commit<Result>(change: (tables: Tables) => Promise<Result>): Promise<Result>
   /** Adds a sentence to the message that stays when the import ends. */

@@ -2,9 +2,11 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { useImports } from '@/stores/import/state'
-import { size, space } from '@/tokens/theme'
+import { useImports, type ImportJob } from '@/stores/import/state'
+import { space } from '@/tokens/theme'
 import { JobCard, NoticeCard } from './ImportCards'
+import { PasswordSheet } from './PasswordSheet'
+import { SplitSheet } from './SplitSheet'
 
 export function ImportStatus({ presentationId }: { presentationId: string }): ReactElement | null {
   // A screen under a running show must neither redraw nor raise a sheet over it.
@@ -15,20 +17,28 @@ function Status({ presentationId }: { presentationId: string }): ReactElement | 
   const all = useImports()
   const jobs = all.jobs.filter((job) => job.presentationId === presentationId)
   const notices = all.notices.filter((notice) => notice.presentationId === presentationId)
+  const asking = jobs.find((job) => job.question)
   if (jobs.length + notices.length === 0) return null
   return (
     <ScrollView style={styles.box} contentContainerStyle={styles.cards}>
-      {jobs.map((job) => (
-        <JobCard key={job.id} job={job} />
-      ))}
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />
       ))}
+      {jobs.map((job) => (
+        <JobCard key={job.id} job={job} />
+      ))}
+      {asking && <QuestionSheet key={asking.id} job={asking} />}
     </ScrollView>
   )
 }
 
+function QuestionSheet({ job }: { job: ImportJob }): ReactElement | null {
+  const { question } = job
+  if (question?.kind === 'password') return <PasswordSheet job={job} question={question} />
+  return question && <SplitSheet job={job} question={question} />
+}
+
 const styles = StyleSheet.create({
-  box: { flexGrow: 0, flexShrink: 1, maxHeight: size.settingRow * 3.5 },
+  box: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
   cards: { gap: space.small, paddingHorizontal: space.gutter, paddingBottom: space.small },
 })
