@@ -1,38 +1,33 @@
 // Why a file cannot be imported as a PDF, in words that name the cause.
+import { fileType, type FileType } from '@/lib/deck/file-type'
 import { LIMITS } from '@/lib/deck/limits'
 
-/** Readers look this far into a file for its header. */
-export const HEAD_BYTES = 1024
 /** Some programs leave padding or a web page after a PDF's end marker. */
 export const TAIL_BYTES = 16 * 1024
 
-const OTHER_KINDS: [signature: RegExp, name: string][] = [
-  [/^PK\x03\x04/, 'a ZIP archive, such as a PowerPoint, Keynote or Word file'],
-  [/^\xd0\xcf\x11\xe0/, 'an Office document'],
-  [/^(\x89PNG|\xff\xd8\xff|GIF8|RIFF.{4}WEBP|.{4}ftyp(hei|mif1|avif))/s, 'an image'],
-  [/^(.{4}ftyp|\x1aE\xdf\xa3|RIFF.{4}AVI)/s, 'a video'],
-  [/^%!PS/, 'a PostScript file'],
-  [/<(!doctype (html|netscape)|html|head|body)\b/i, 'a web page'],
-]
+const NOT_A_PDF: Record<Exclude<FileType, 'pdf'>, string> = {
+  zip: 'This file is not a PDF: it is a ZIP archive, such as a PowerPoint, Keynote or Word file.',
+  office: 'This file is not a PDF: it is an Office document.',
+  image: 'This file is not a PDF: it is an image.',
+  video: 'This file is not a PDF: it is a video.',
+  html: 'This file is not a PDF: it is a web page. Its download may have failed.',
+  unknown: 'This file is not a PDF.',
+}
 
 export const DAMAGED = 'This PDF is damaged and could not be read. Export it again.'
 export const NO_PASSWORDS =
   'This PDF is locked, and this device cannot open locked PDFs. Save a copy without a password.'
-
-const asText = (bytes: Uint8Array): string => String.fromCharCode(...bytes)
-
-export const hasPdfHeader = (head: Uint8Array): boolean => asText(head).includes('%PDF-')
 
 /**
  * Judges a file by its first and last bytes. An engine would mend a file that is cut short and
  * draw what is missing as blank, which would be found only on stage.
  */
 export function refusalOfBytes(head: Uint8Array, tail: Uint8Array): string | null {
-  if (!hasPdfHeader(head)) {
-    const kind = OTHER_KINDS.find(([signature]) => signature.test(asText(head)))?.[1]
-    return kind ? `This file is not a PDF: it is ${kind}.` : 'This file is not a PDF.'
-  }
-  const [ending, ...before] = asText(tail).split('startxref').reverse()
+  const type = fileType(head)
+  if (type !== 'pdf') return NOT_A_PDF[type]
+  const [ending, ...before] = String.fromCharCode(...tail)
+    .split('startxref')
+    .reverse()
   if (before.length > 0 && !/\d \d+ obj/.test(ending!)) return null
   return 'This PDF is incomplete: its end is cut off. Download or export it again.'
 }

@@ -1,8 +1,8 @@
 // The steps before a PDF's slides exist: it is checked, unlocked and, if double-wide, split.
+import { HEAD_BYTES } from '@/lib/deck/file-type'
 import { isStorageFull } from '@/lib/errors'
 import {
   DAMAGED,
-  HEAD_BYTES,
   NO_PASSWORDS,
   refusalOfBytes,
   refusalOfLength,
