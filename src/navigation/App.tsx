@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { HandedOverHost } from '@/components/features/import/HandedOverHost'
 import { OutputHost } from '@/components/features/stage/OutputHost'
 import { PageDialogHost } from '@/components/features/web/PageDialogHost'
 import { LayerHost } from '@/components/primitives/Layer'
@@ -32,6 +33,7 @@ export function App(): ReactElement | null {
               <GuardedNavigation>
                 <LayerHost>
                   <Routes />
+                  <HandedOverHost />
                 </LayerHost>
                 <PageDialogHost />
               </GuardedNavigation>

@@ -6,6 +6,8 @@ import { repository } from '@/data/repository'
 import { sweepStrayFiles } from '@/data/stored-files'
 import { describeError } from '@/lib/errors'
 import { becomeOnlyInstance } from '@/platform/instance'
+import { picker } from '@/platform/picker'
+import { resumeReading } from './import/pdf-reading'
 import { reportFailure } from './toasts'
 
 export type Startup =
@@ -30,7 +32,10 @@ export async function startUp(): Promise<void> {
     return useStartup.setState({ status: 'failed', reason: describeError(error) })
   }
   useStartup.setState({ status: 'ready' })
+  resumeReading().catch(reportFailure('A PDF’s titles and notes were not read'))
   setTimeout(() => {
-    sweepStrayFiles(repository).catch(reportFailure('Unused files were not cleared'))
+    Promise.all([sweepStrayFiles(repository), picker.sweep()]).catch(
+      reportFailure('Unused files were not cleared'),
+    )
   }, SWEEP_DELAY_MS)
 }

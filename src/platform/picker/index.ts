@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker'
+import { addEventListener, getLinkingURL } from 'expo-linking'
 import type { PickedFile } from '@/platform/files/types'
 import { pickDocuments } from './documents'
 import type { Picker } from './types'
@@ -15,15 +16,26 @@ const MIME_TYPES = {
   bookmarks: ['text/html'],
 }
 
-const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker']
-/** iOS copies a file that another app hands over into `Inbox`. */
-const COPY = new RegExp(`^file:.*/(${PICKER_FOLDERS.join('|')}|Inbox)/[^/]+$`)
+/** Where the copies are. iOS puts a file that another app hands over in `Inbox`. */
+const copyFolders = (): Directory[] => [
+  new Directory(Paths.cache, 'DocumentPicker'),
+  new Directory(Paths.cache, 'ImagePicker'),
+  new Directory(Paths.document, 'Inbox'),
+]
 
-let swept: Promise<unknown> | undefined
+/** Names, since iOS spells the same folder with and without `/private`. */
+const inUse = new Set<string>()
+let launchUrl: string | null | undefined
 
-/** Removes the copies of a run that was killed before it released them. */
-const sweep = (): Promise<unknown> =>
-  Promise.allSettled(PICKER_FOLDERS.map(async (name) => new Directory(Paths.cache, name).delete()))
+function hold(file: PickedFile): PickedFile {
+  inUse.add(Paths.basename(file.uri))
+  return file
+}
+
+function removeCopies(unwanted: (name: string) => boolean): void {
+  const copies = copyFolders().flatMap((folder) => (folder.exists ? folder.list() : []))
+  for (const copy of copies) if (unwanted(copy.name)) copy.delete()
+}
 
 async function pickMedia(kind: 'image' | 'video', multiple: boolean): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({
@@ -41,15 +53,34 @@ async function pickMedia(kind: 'image' | 'video', multiple: boolean): Promise<Pi
   }))
 }
 
+/** Android gives only an address, which holds the file's name or else a number. */
+function handedOver(uri: string): PickedFile {
+  const name = /[^/:]+\.pdf$/i.exec(Paths.basename(uri))?.[0] ?? 'Document.pdf'
+  return hold({ name, size: 0, mimeType: 'application/pdf', uri })
+}
+
 export const picker: Picker = {
   async pick(kind, { multiple = false } = {}) {
-    await (swept ??= sweep())
-    return kind === 'image' || kind === 'video'
+    const picked = await (kind === 'image' || kind === 'video'
       ? pickMedia(kind, multiple)
-      : pickDocuments(MIME_TYPES[kind], multiple)
+      : pickDocuments(MIME_TYPES[kind], multiple))
+    return picked.map(hold)
+  },
+
+  onHandedOver(listener) {
+    function take(url: string | null): void {
+      if (url && /^(file|content):/.test(url)) listener(handedOver(url))
+    }
+    if (launchUrl === undefined) take((launchUrl = getLinkingURL()))
+    const subscription = addEventListener('url', ({ url }) => take(url))
+    return () => subscription.remove()
   },
 
   async release({ uri }) {
-    if (COPY.test(uri)) new File(uri).delete()
+    const name = Paths.basename(uri)
+    inUse.delete(name)
+    removeCopies((other) => other === name)
   },
+
+  sweep: async () => removeCopies((name) => !inUse.has(name)),
 }

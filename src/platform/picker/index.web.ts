@@ -12,5 +12,7 @@ const ACCEPT: Record<FileKind, string[]> = {
 
 export const picker: Picker = {
   pick: (kind, { multiple = false } = {}) => pickDocuments(ACCEPT[kind], multiple),
+  onHandedOver: () => () => {},
   release: async (file) => URL.revokeObjectURL(file.uri),
+  sweep: async () => {},
 }

@@ -5,6 +5,7 @@ import { PromptSheet } from '@/components/primitives/PromptSheet'
 import { repository } from '@/data/repository'
 import { LIMITS } from '@/lib/deck/limits'
 import { countOf, UNTITLED_DECK } from '@/lib/deck/words'
+import { cancelImports } from '@/stores/import/state'
 import { reportFailure } from '@/stores/toasts'
 import type { Presentation, PresentationSummary } from '@/types/deck'
 
@@ -67,6 +68,7 @@ export function DeleteDeckSheet({
       onConfirm={() =>
         repository.presentations
           .remove(deck.id)
+          .then(() => cancelImports(deck.id))
           .catch(reportFailure('The presentation was not deleted'))
       }
       onClose={onClose}
