@@ -40,7 +40,7 @@ export function ToolsOverlay({ show, safe, onEnd }: Props): ReactElement {
               </View>
             )}
             {hasSlideBar(show) && <SlideBar show={show} />}
-            <ToolRow show={show} onUse={closePanel} style={styles.tall}>
+            <ToolRow show={show} onUse={closePanel} style={styles.tools}>
               <ToolButton
                 tile
                 label="Notes"
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   panel: { width: '100%', flexShrink: 1 },
   rows: { gap: space.small },
   notes: { height: 3 * size.target },
-  tall: { height: size.button },
+  tools: { height: size.button, gap: space.hair },
   last: { flexDirection: 'row', alignItems: 'center' },
   middle: { flex: 1, paddingHorizontal: space.tight },
 })

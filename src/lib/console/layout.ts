@@ -99,11 +99,11 @@ function landscape(area: Rect, aspect: number): ConsoleLayout {
 }
 
 function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
-  const [left, right] = columns(area, area.w - Math.max(320, area.w * 0.32))
   const tools = TOOLS + GAP
   const leastTransport = 64
   const height = (area.h - HEADER - tools - leastTransport - 4 * GAP) / 2
-  const tile = tileIn({ width: right.w, height }, aspect)
+  const tile = tileIn({ width: area.w * 0.38, height }, aspect)
+  const [left, right] = columns(area, area.w - GAP - Math.max(320, tile.width))
   const side = stack(right, {
     header: HEADER,
     next: tile.height,
