@@ -15,6 +15,10 @@ export function isWebAddress(url: string): boolean {
   return /^https?:\/\//i.test(url)
 }
 
+export function withoutFragment(url: string): string {
+  return url.replace(/#.*/s, '')
+}
+
 const isNumeric = (host: string) => IPV4.test(host) || /^\[.*:.*:.*\]$/.test(host)
 const isName = (host: string) => NAME.test(host) && !/\s/.test(host) && !NUMERIC_END.test(host)
 

@@ -5,7 +5,7 @@ export interface HistoryEntry {
   url: string
   scroll: Point
   /** The document that made the entry and its number there. While that lives, no load is needed. */
-  origin: { document: string; step: number } | null
+  madeBy: { document: string; step: number } | null
 }
 
 export interface ViewHistory {
@@ -15,8 +15,8 @@ export interface ViewHistory {
 
 const MAX_ENTRIES = 100
 
-export function newEntry(url: string, origin: HistoryEntry['origin'] = null): HistoryEntry {
-  return { url, origin, scroll: { x: 0, y: 0 } }
+export function newEntry(url: string, madeBy: HistoryEntry['madeBy'] = null): HistoryEntry {
+  return { url, madeBy, scroll: { x: 0, y: 0 } }
 }
 
 export function startHistory(url: string): ViewHistory {

@@ -10,6 +10,8 @@ const url = z.string().check(z.maxLength(MAX_URL_LENGTH), z.regex(/^https?:\/\//
 const point = z.object({ x: z.number(), y: z.number() })
 
 const signal = z.discriminatedUnion('type', [
+  /** Phones only: a desktop document reports in by handing over its port. */
+  z.object({ type: z.literal('hello'), loaded: z.boolean() }),
   z.object({ type: z.literal('state'), title: text, scroll: point }),
   z.object({ type: z.literal('settled') }),
   z.object({ type: z.literal('alert'), text }),

@@ -10,11 +10,14 @@ export const OWN = 's'
 export interface Greeting {
   boot: string
   interactive: boolean
+  /** A phone's page lays itself out at this width and zooms itself to this scale. */
+  width: number
+  scale: number
 }
 
 export type Command =
   | { type: 'ping' }
-  | { type: 'interactive'; interactive: boolean }
+  | { type: 'props'; interactive: boolean; scale: number }
   /** Scroll there once the page allows it, then signal `settled`. */
   | { type: 'settle'; scroll: Point }
   /** Return to a history entry that this document made. */

@@ -1,7 +1,6 @@
 // All frames of a window share one history. This gives the page its view's history instead.
+import { withoutFragment } from '@/lib/web/address'
 import type { View } from './types'
-
-const withoutHash = (url: string) => url.split('#')[0]
 
 export function ownHistory(view: View): void {
   const replaceState = history.replaceState.bind(history)
@@ -25,7 +24,7 @@ export function ownHistory(view: View): void {
     step = restored
     replaceState(states.get(step) ?? null, '', url)
     dispatchEvent(new PopStateEvent('popstate', { state: history.state }))
-    if (oldURL !== url && withoutHash(oldURL) === withoutHash(url)) {
+    if (oldURL !== url && withoutFragment(oldURL) === withoutFragment(url)) {
       dispatchEvent(new HashChangeEvent('hashchange', { oldURL, newURL: url }))
     }
     scrollTo({ left: scroll.x, top: scroll.y, behavior: 'instant' })

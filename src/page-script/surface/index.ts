@@ -11,7 +11,7 @@ import { openInPlace } from './windows'
 
 export type { Connection } from './types'
 
-/** Null outside the app's views, and when this document is connected already. */
+/** Null outside the app's views. */
 export function connect(): Connection | null {
   const transport = phoneTransport() ?? frameTransport()
   if (!transport) return null
@@ -30,15 +30,15 @@ export function connect(): Connection | null {
       obeyers.push((command) => command.type === type && listener(command as never))
     },
   }
-  view.on('interactive', ({ interactive }) => (view.interactive = interactive))
+  view.on('props', ({ interactive }) => (view.interactive = interactive))
 
   const gestures = watchGestures()
   hideScrollbars()
   tameDialogs(view, transport, gestures)
   openInPlace(transport, gestures)
   guardFocus(view)
+  transport.complete(view)
   if (!transport.nested) reportState(view)
-  transport.complete?.(view)
 
   return {
     boot: transport.boot,

@@ -1,5 +1,6 @@
 // The line to the app in a phone's web view.
 import { PHONE_GLOBAL, type Greeting } from '@/lib/web/wire'
+import { holdViewport } from './phone-viewport'
 import type { Transport } from './types'
 
 interface PhoneWindow {
@@ -11,12 +12,16 @@ export function phoneTransport(): Transport | null {
   const phone = window as PhoneWindow
   const inbox = phone[PHONE_GLOBAL]
   if (!inbox) return null
+  if (location.protocol === 'chrome-error:') {
+    // Android runs the script in its own error page too, which must not count or be seen.
+    document.documentElement?.remove()
+    return null
+  }
   const nested = window !== window.top
   const confirm = window.confirm.bind(window)
   const prompt = window.prompt.bind(window)
   return {
-    boot: inbox.boot,
-    interactive: inbox.interactive,
+    ...inbox,
     nested,
     write(wire) {
       if (!nested) phone.ReactNativeWebView?.postMessage(wire)
@@ -27,5 +32,10 @@ export function phoneTransport(): Transport | null {
       return confirm(text) ? '' : null
     },
     open: (url) => void (window.top!.location.href = url),
+    complete(view) {
+      if (nested) return
+      holdViewport(view, inbox)
+      view.signal({ type: 'hello', loaded: document.readyState === 'complete' })
+    },
   }
 }

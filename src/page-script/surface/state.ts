@@ -37,6 +37,8 @@ export function reportState(view: View): void {
   addEventListener('scroll', () => (timer ??= setTimeout(report, REPORT_DELAY_MS)))
   for (const type of ['DOMContentLoaded', 'load']) addEventListener(type, report)
   view.on('ping', report)
+  // On Android the script may arrive after the page has loaded.
+  if (document.readyState !== 'loading') report()
   view.on('settle', async ({ scroll }) => {
     await settle(scroll)
     report()

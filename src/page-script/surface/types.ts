@@ -21,7 +21,7 @@ export interface Transport extends Greeting {
   /** Loads an address in the view's top document. */
   open(url: string): void
   /** Supplies what this kind of view lacks. */
-  complete?(view: View): void
+  complete(view: View): void
 }
 
 /** The view around this document, as the parts of the surface script see it. */

@@ -1,5 +1,11 @@
 // The desktop's web view: a sandboxed frame, in the app's window or in the output's.
-import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 'react'
+import {
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react'
 import { FrameView } from './frames/frame-view'
 import type { WebSurfaceProps } from './types'
 
@@ -7,17 +13,14 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
   const { viewport, scale, interactive } = props
   const parent = useRef<HTMLDivElement>(null)
   const view = useRef<FrameView>(null)
-  const latest = useRef(props)
 
+  const create = useEffectEvent(() => new FrameView(parent.current!, props))
   useLayoutEffect(() => {
-    latest.current = props
-  })
-  useLayoutEffect(() => {
-    const opened = new FrameView(parent.current!, () => latest.current)
-    view.current = opened
+    const opened = (view.current = create())
+    opened.reload()
     return () => opened.close()
   }, [])
-  useLayoutEffect(() => view.current?.applyInteractive(), [interactive])
+  useLayoutEffect(() => view.current?.update(props))
   useImperativeHandle(ref, () => view.current!, [])
 
   const size = { width: viewport.width * scale, height: viewport.height * scale }

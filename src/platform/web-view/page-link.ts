@@ -3,8 +3,6 @@ import { readSignal, type Signal } from '@/lib/web/signals'
 import { CARRIED, encodeOwn, OWN, type Command } from '@/lib/web/wire'
 import type { Point } from '@/types/geometry'
 
-/** How long a site may take to start answering. */
-export const LOAD_LIMIT_MS = 30_000
 const PING_MS = 1000
 /** Counted in pings and not by the clock, so that a suspended app blames no page. */
 const HUNG_AFTER_PINGS = 10
@@ -61,7 +59,7 @@ export class PageLink {
   }
 
   command(command: Command): void {
-    this.ends.write(encodeOwn(command), command.type === 'interactive' ? undefined : '')
+    this.ends.write(encodeOwn(command), command.type === 'props' ? undefined : '')
   }
 
   settle(scroll: Point): Promise<void> {

@@ -48,7 +48,11 @@ async function photograph(frame: HTMLElement, tabId: number, viewport: Size): Pr
 }
 
 /** Gives JPEG bytes. A window has one debugger, so captures take turns. */
-export function captureFrame(frame: HTMLElement, tabId: number, viewport: Size): Promise<Uint8Array> {
+export function captureFrame(
+  frame: HTMLElement,
+  tabId: number,
+  viewport: Size,
+): Promise<Uint8Array> {
   const picture = queue.then(() => photograph(frame, tabId, viewport))
   queue = Promise.allSettled([picture])
   return picture

@@ -11,15 +11,12 @@ function isOurs({ partitionKey }: chrome.cookies.Cookie): boolean {
   return !partitionKey?.topLevelSite || partitionKey.topLevelSite === location.origin
 }
 
-/** Gives the cookies as they are afterwards. A refused one is dropped in silence, as on the web. */
-export async function writeCookie(url: string, line: string): Promise<string> {
+/** A cookie that the browser refuses is dropped in silence, as on the web. */
+export async function writeCookie(url: string, line: string): Promise<void> {
   const cookie = parseCookie(line, Date.now())
-  if (cookie) {
-    const { name, path } = cookie
-    const rivals = await chrome.cookies.getAll({ url: new URL(path ?? url, url).href, name })
-    if (!rivals.some((rival) => rival.httpOnly)) {
-      await Promise.allSettled([chrome.cookies.set({ url, ...cookie })])
-    }
-  }
-  return readCookies(url)
+  if (!cookie) return
+  const { name, path } = cookie
+  const rivals = await chrome.cookies.getAll({ url: path ? new URL(url).origin + path : url, name })
+  if (rivals.some((rival) => rival.httpOnly)) return
+  await Promise.allSettled([chrome.cookies.set({ url, ...cookie })])
 }

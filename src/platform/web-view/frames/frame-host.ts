@@ -1,0 +1,157 @@
+// The iframe of a view: it makes the frame, sends it to addresses, and judges what comes back.
+import { isWebAddress } from '@/lib/web/address'
+import { statusFailure } from '@/lib/web/failure'
+import { allowFraming, isFile } from '@/lib/web/headers'
+import type { Question } from '@/lib/web/signals'
+import type { Greeting } from '@/lib/web/wire'
+import { files } from '@/platform/files'
+import { BaseView } from '@/platform/web-view/base-view'
+import type { WebSurfaceProps } from '@/platform/web-view/types'
+import { answer, originOf, type AskedView } from './answers'
+import { captureFrame } from './capture'
+import { DialogSlot } from './dialogs'
+import { addFrame, scriptDocument, type Frame } from './frame-element'
+import { claimFrame, releaseFrames } from './owners'
+import type { Commit, FrameId, FrameOwner, Response } from './owners'
+import { listenToFrames } from './router'
+
+const CRASH_CHECK_MS = 100
+
+export abstract class FrameHost extends BaseView implements FrameOwner {
+  /** The top document, once one has arrived. */
+  protected document: { id: string; origin: string | undefined } | null = null
+  private frame: Frame | null = null
+  private id: FrameId | null = null
+  private readonly dialogs = new DialogSlot((dialog) => this.props.onDialog?.(dialog))
+
+  constructor(
+    private readonly parent: HTMLElement,
+    props: WebSurfaceProps,
+  ) {
+    super(props)
+    listenToFrames()
+  }
+
+  abstract load(url: string): void
+  abstract failed(url: string, error: string): void
+  protected abstract loaded(): void
+
+  capture = async (target: string): Promise<void> => {
+    if (!this.frame || !this.id) throw new Error('The page is not showing.')
+    const picture = await captureFrame(this.frame.element, this.id.tabId, this.props.viewport)
+    await files.write(target, picture)
+  }
+
+  override close(): void {
+    super.close()
+    this.dialogs.cancel()
+    releaseFrames(this)
+    this.frame?.ports.close()
+    this.frame?.element.remove()
+    this.frame = this.id = this.document = null
+  }
+
+  protected write(wire: string, frame?: string): void {
+    this.frame?.ports.write(wire, frame)
+  }
+
+  protected override applyProps(): void {
+    super.applyProps()
+    const { interactive } = this.props
+    if (this.frame) this.frame.element.tabIndex = interactive ? 0 : -1
+    if (interactive) return
+    this.dialogs.cancel()
+    this.frame?.element.blur()
+  }
+
+  private get greeting(): Greeting {
+    const { interactive, scale, viewport } = this.props
+    return { boot: this.boot, interactive, scale, width: viewport.width }
+  }
+
+  /** Always a real load, by GET, that adds nothing to the window's history. */
+  protected fetch(url: string): void {
+    // To a frame that is on the page already, an address with a fragment means only a scroll.
+    if (!this.id || url.includes('#')) this.close()
+    this.dialogs.cancel()
+    this.expect()
+    this.report({ url, loading: true })
+    if (!this.script && !isWebAddress(url)) return this.fail('load')
+    if (this.frame) return this.frame.element.contentWindow?.location.replace(url)
+
+    const src = this.script ? scriptDocument(this.script, this.greeting) : claimFrame(this)
+    this.frame = addFrame(this.parent, src, {
+      onWire: (wire, frame) => this.link.receive(wire, frame),
+      onLoad: () => this.loaded(),
+      onHello: () => {
+        if (this.script) this.arrive()
+        this.link.watch()
+        this.applyProps()
+      },
+    })
+    this.applyProps()
+  }
+
+  get keepsCookies(): boolean {
+    return !this.props.follower
+  }
+
+  identified({ tabId, frameId }: FrameId): void {
+    this.id = { tabId, frameId }
+    this.frame?.element.contentWindow?.location.replace(this.location.url)
+  }
+
+  starting(): boolean {
+    if (this.props.follower && !this.expecting) return false
+    this.report({ loading: true })
+    return true
+  }
+
+  responded({
+    url,
+    statusCode,
+    responseHeaders = [],
+  }: Response): chrome.webRequest.BlockingResponse {
+    const file = statusCode < 300 && isFile(responseHeaders)
+    const failure = this.expecting && (file ? 'file' : statusFailure(statusCode))
+    if (failure) {
+      this.fail(failure)
+      return { cancel: true }
+    }
+    if (!file) return { responseHeaders: allowFraming(responseHeaders) }
+    this.notify({ type: 'file', url })
+    // The sandbox drops a download and keeps the page, where cancelling would show an error page.
+    return { responseHeaders: [{ name: 'Content-Disposition', value: 'attachment' }] }
+  }
+
+  committed({ url, documentId }: Commit): void {
+    this.arrive()
+    this.link.stop()
+    this.dialogs.cancel()
+    this.document = { id: documentId, origin: originOf(url) }
+  }
+
+  ended(documentId: string): void {
+    // A document that navigated has a successor by then; a crashed one leaves a dead frame.
+    setTimeout(async () => {
+      if (!this.id || documentId !== this.document?.id) return
+      const alive = await chrome.webNavigation.getFrame(this.id)
+      if (!alive && documentId === this.document?.id) this.fail('crashed')
+    }, CRASH_CHECK_MS)
+  }
+
+  asked(question: Question, origin: string): Promise<unknown> {
+    const view: AskedView = {
+      greeting: this.greeting,
+      origin: this.document?.origin,
+      keepsCookies: this.keepsCookies,
+      load: (url) => this.load(url),
+      putDialog: (dialog) => {
+        if (!this.props.interactive || !this.props.onDialog) return null
+        this.link.excuse()
+        return this.dialogs.ask(dialog)
+      },
+    }
+    return answer(view, question, origin)
+  }
+}
