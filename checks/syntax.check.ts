@@ -1,0 +1,32 @@
+// Parses the Swift and the Kotlin. Without the SDKs, no call into the system is type-checked.
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+import envPaths from 'env-paths'
+import { expect, test } from 'vitest'
+import which from 'which'
+import { find, run, tool, type Printed } from './project'
+
+async function ktlint(args: string[]): Promise<Printed> {
+  if (which.sync('ktlint', { nothrow: true })) return run('ktlint', args)
+  if (!which.sync('micromamba', { nothrow: true })) {
+    throw new Error('The Kotlin check needs ktlint on the PATH, or micromamba to install it with.')
+  }
+  const prefix = join(envPaths('web-presentation', { suffix: '' }).cache, 'ktlint')
+  if (!existsSync(join(prefix, 'bin', 'ktlint'))) {
+    await run('micromamba', ['create', '-y', '-q', '-p', prefix, '-c', 'conda-forge', 'ktlint=1.8'])
+  }
+  return run('micromamba', ['run', '-p', prefix, 'ktlint', ...args])
+}
+
+test('the Swift parses', async () => {
+  const files = find('modules/*/ios/**/*.swift')
+  // Given a folder, the tool would skip the files that use no macro.
+  const { stderr } = await tool('expo-modules', ['swift:check', ...files])
+  expect(stderr).toContain(`${files.length} files`)
+})
+
+test('the Kotlin parses and keeps its style', async () => {
+  const files = find('modules/*/android/**/*.kt')
+  expect(files).not.toEqual([])
+  expect((await ktlint(files)).stdout).toBe('')
+})
