@@ -19,7 +19,7 @@ export const read = (file: string): string => readFileSync(join(ROOT, file), 'ut
 
 /** Gives what the command printed. If it fails, the error holds that. */
 export async function run(command: string, args: string[], cwd = ROOT): Promise<Printed> {
-  const env = { ...process.env, EXPO_OFFLINE: '1', CI: '1', NODE_ENV: undefined }
+  const env = { ...process.env, EXPO_OFFLINE: '1', CI: '1', NODE_ENV: 'production' as const }
   try {
     return await promisify(execFile)(command, args, { cwd, env, maxBuffer: 2 ** 26 })
   } catch (error) {
