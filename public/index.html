@@ -23,6 +23,10 @@
         scrollbar-width: thin;
         scrollbar-color: #8c8372 transparent;
       }
+      /* Notes grow with their text, as they do on a phone. */
+      #root textarea {
+        field-sizing: content;
+      }
       /* Inset, so that no scrolling parent cuts it off; two-tone, so that it shows on any button. */
       #root :focus-visible:not([role='dialog']) {
         outline: 2px solid #d92e3a;

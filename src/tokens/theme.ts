@@ -85,11 +85,12 @@ export const size = {
   smallThumbnail: { width: 72, height: 43 },
   /** Below this width, in units of the text size, rows give their words more room. */
   narrowPhone: 360,
+  shortScreen: 480,
   /** Lists and forms stop growing here on a tablet or laptop. */
   column: 720,
   sheet: 480,
   /** The width of a centred paragraph. */
-  measure: 300,
+  measure: 260,
   mark: 28,
   formatPicture: { width: 256, height: 160 },
 } as const

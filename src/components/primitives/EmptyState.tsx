@@ -1,6 +1,6 @@
 // What a screen shows in place of its content: why, and what to do next.
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { radius, size, space, usePalette } from '@/tokens/theme'
 import { Glyph, type GlyphName } from './Glyph'
 import { Type } from './Type'
@@ -15,11 +15,15 @@ interface Props {
 
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   const palette = usePalette()
+  // A phone on its side has room for the words and the button only.
+  const roomy = useWindowDimensions().height > size.shortScreen
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-      <View style={[styles.tile, { borderColor: palette.textFaint }]}>
-        <Glyph name={icon} size={24} tone="textSoft" />
-      </View>
+      {roomy && (
+        <View style={[styles.tile, { borderColor: palette.textFaint }]}>
+          <Glyph name={icon} size={24} tone="textSoft" />
+        </View>
+      )}
       <Type role="heading" aria-level={2} look="subtitle" style={styles.words}>
         {title}
       </Type>

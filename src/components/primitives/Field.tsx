@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.box,
   },
-  multiline: { minHeight: size.input * 3, paddingVertical: space.medium, textAlignVertical: 'top' },
+  multiline: {
+    lineHeight: space.large,
+    minHeight: size.input * 3,
+    paddingVertical: space.medium,
+    textAlignVertical: 'top',
+  },
 })

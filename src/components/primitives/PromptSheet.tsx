@@ -43,6 +43,7 @@ export function PromptSheet<Result>(props: Props<Result>): ReactElement {
             autoFocus
             selectTextOnFocus
             enterKeyHint="done"
+            blurOnSubmit={false}
             {...input}
             value={text}
             error={error}

@@ -7,23 +7,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react'
-import {
-  Animated,
-  Easing,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-  type HostInstance,
-} from 'react-native'
+import { Animated, Easing, Platform, Pressable, StyleSheet, type HostInstance } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { dialogs } from '@/platform/dialog'
-import { motion, radius, size, space, usePalette } from '@/tokens/theme'
+import { motion, size, space, usePalette } from '@/tokens/theme'
 import { Layer, useIsOnTop } from './Layer'
-import { Type } from './Type'
+import { SheetPanel } from './SheetPanel'
 
 /** Slides the sheet away, calls its `onClose`, and then `act`. */
 export type CloseSheet = (act?: () => void) => void
@@ -33,7 +24,7 @@ export interface SheetProps {
   message?: string
   /** The sheet has gone, whether by a choice or not. */
   onClose: () => void
-  /** It went by Esc, Android's back or a tap outside. Called after `onClose`. */
+  /** It went by Esc, Android's back, a pull or a tap outside. Called after `onClose`. */
   onDismiss?: () => void
   /** A tap outside does nothing, so that a slip loses no typed text. */
   guarded?: boolean
@@ -87,30 +78,14 @@ export function Sheet(props: SheetProps): ReactElement {
           style={[styles.dock, { marginTop: insets.top + space.large }]}
         >
           <Animated.View style={[styles.slider, { transform: [{ translateY }] }]}>
-            <View
+            <SheetPanel
               ref={setPanel}
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              tabIndex={-1}
-              onAccessibilityEscape={() => close(onDismiss)}
-              style={[
-                styles.panel,
-                { backgroundColor: palette.canvas, paddingBottom: insets.bottom },
-              ]}
+              title={title}
+              message={message}
+              onDismiss={() => close(onDismiss)}
             >
-              <View style={[styles.grabber, { backgroundColor: palette.lineStrong }]} />
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                <Type role="heading" look="subtitle" numberOfLines={3}>
-                  {title}
-                </Type>
-                {message && <Type tone="textSoft">{message}</Type>}
-                {typeof children === 'function' ? children(close) : children}
-              </ScrollView>
-            </View>
+              {typeof children === 'function' ? children(close) : children}
+            </SheetPanel>
           </Animated.View>
         </KeyboardAvoidingView>
       </Animated.View>
@@ -122,18 +97,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   dock: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   slider: { width: '100%', maxWidth: size.sheet, flexShrink: 1 },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.box,
-    borderTopRightRadius: radius.box,
-    outlineWidth: 0,
-  },
-  grabber: {
-    alignSelf: 'center',
-    width: size.iconTile,
-    height: space.tight,
-    marginTop: space.small,
-    borderRadius: radius.round,
-  },
-  content: { padding: space.gutter, gap: space.medium },
 })

@@ -38,7 +38,8 @@ const FIT_MODES = [
 export function OutputFormatScreen({ route }: ScreenProps<'OutputFormat'>): ReactElement {
   const { presentationId } = route.params
   const presentation = usePresentation(presentationId)
-  const { data: firstSlide } = useSlide(presentation.data?.slideIds[0])
+  const deck = presentation.data
+  const { data: firstSlide } = useSlide(deck?.slideIds[0])
 
   function save(patch: PresentationPatch): void {
     repository.presentations
@@ -47,15 +48,22 @@ export function OutputFormatScreen({ route }: ScreenProps<'OutputFormat'>): Reac
   }
 
   return (
-    <Screen scroll title="Output format">
+    <Screen
+      scroll
+      title="Output format"
+      figure={
+        deck && (
+          <FormatPicture
+            slide={firstSlide}
+            aspect={outputAspect(deck.outputFormat, null)}
+            fitMode={deck.fitMode}
+          />
+        )
+      }
+    >
       <Loaded query={presentation} subject="This presentation">
         {({ outputFormat, fitMode }) => (
           <>
-            <FormatPicture
-              slide={firstSlide}
-              aspect={outputAspect(outputFormat, null)}
-              fitMode={fitMode}
-            />
             <Segments
               label="Screen shape"
               options={FORMATS}

@@ -1,6 +1,5 @@
 // One slide: what it shows, its words and its settings.
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { DeleteSlideSheet } from '@/components/features/deck/SlideSheets'
 import { DocumentSettings } from '@/components/features/import/DocumentSettings'
 import { Action } from '@/components/primitives/Action'
@@ -16,14 +15,12 @@ import { VideoSettings } from '@/components/sections/VideoSettings'
 import { useBlackDisplay } from '@/hooks/useBlackDisplay'
 import { usePresentation, useSlide } from '@/hooks/useDeck'
 import { useSheet } from '@/hooks/useSheet'
-import { space } from '@/tokens/theme'
 import type { ScreenProps } from '@/types/routes'
 
 export function SlideDetailScreen({ navigation, route }: ScreenProps<'SlideDetail'>): ReactElement {
   const { presentationId, slideId } = route.params
   const { data: deck } = usePresentation(presentationId)
   const query = useSlide(slideId)
-  const { width, height } = useWindowDimensions()
   const [sheet, openSheet] = useSheet()
   useBlackDisplay()
 
@@ -32,7 +29,6 @@ export function SlideDetailScreen({ navigation, route }: ScreenProps<'SlideDetai
   // Read ahead, so that a step keeps the fields mounted and the keyboard up.
   useSlide(slideIds[index - 1])
   useSlide(slideIds[index + 1])
-  const sideBySide = width > height
 
   function step(by: number): void {
     const neighbour = slideIds[index + by]
@@ -42,54 +38,47 @@ export function SlideDetailScreen({ navigation, route }: ScreenProps<'SlideDetai
   return (
     <Screen
       scroll
-      wide={sideBySide}
+      figure={deck && query.data && <SlideContent slide={query.data} deck={deck} />}
       title="Slide"
       footer={index >= 0 && <SlidePager index={index} count={slideIds.length} onStep={step} />}
     >
       <Loaded query={query} subject="This slide">
         {(slide) => (
-          <View style={[styles.column, sideBySide && styles.row]}>
-            <View style={sideBySide && styles.half}>
-              {deck && <SlideContent slide={slide} deck={deck} />}
-            </View>
-            <View style={[styles.column, sideBySide && styles.half]}>
-              <SlideTextFields slide={slide} onStep={step} />
-              {slide.video && <VideoSettings slideId={slide.id} video={slide.video} />}
-              <PresetList slide={slide} />
-              <DocumentSettings slide={slide} />
-              {slide.type === 'web' && (
-                <Group label="Web page">
-                  <GroupRow
-                    label="Change page"
-                    icon="globe"
-                    detail={slide.sourceRef}
-                    onPress={() =>
-                      navigation.navigate('Browser', { url: slide.sourceRef, slideId: slide.id })
-                    }
+          <>
+            <SlideTextFields slide={slide} onStep={step} />
+            {slide.video && <VideoSettings slideId={slide.id} video={slide.video} />}
+            <PresetList slide={slide} />
+            <DocumentSettings slide={slide} />
+            {slide.type === 'web' && (
+              <Group label="Web page">
+                <GroupRow
+                  label="Change page"
+                  icon="globe"
+                  detail={slide.sourceRef}
+                  onPress={() =>
+                    navigation.navigate('Browser', { url: slide.sourceRef, slideId: slide.id })
+                  }
+                />
+              </Group>
+            )}
+            <Action
+              kind="danger"
+              label="Delete slide"
+              icon="trash-2"
+              onPress={() =>
+                openSheet((close) => (
+                  <DeleteSlideSheet
+                    slide={slide}
+                    onDeleted={() => navigation.goBack()}
+                    onClose={close}
                   />
-                </Group>
-              )}
-              <Action
-                kind="danger"
-                label="Delete slide"
-                icon="trash-2"
-                onPress={() =>
-                  openSheet((close) => (
-                    <DeleteSlideSheet slide={slide} onDeleted={navigation.goBack} onClose={close} />
-                  ))
-                }
-              />
-            </View>
-          </View>
+                ))
+              }
+            />
+          </>
         )}
       </Loaded>
       {sheet}
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  column: { gap: space.large },
-  row: { flexDirection: 'row' },
-  half: { flex: 1 },
-})

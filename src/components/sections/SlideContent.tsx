@@ -1,20 +1,36 @@
-// A slide as the audience will first see it. It is silent and cannot be touched.
+// A slide as the audience will first see it, or why it cannot be shown. It is silent and untouchable.
 import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SlideStage } from '@/components/features/stage/SlideStage'
-import { useMissingFile } from '@/hooks/useMissingFile'
+import { Action } from '@/components/primitives/Action'
 import { Type } from '@/components/primitives/Type'
+import { useMissingFile } from '@/hooks/useMissingFile'
 import { outputAspect } from '@/lib/geometry/frame'
+import { OFFLINE_MESSAGE } from '@/lib/web/failure'
 import { dialogs } from '@/platform/dialog'
+import { useIsOnline } from '@/platform/network'
 import { output, radius, space } from '@/tokens/theme'
 import type { Presentation, Slide } from '@/types/deck'
 
+const MISSING =
+  'This slide’s file is missing from the app’s storage. Add the file again to show it.'
+
 export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation }): ReactElement {
   const [width, setWidth] = useState(0)
+  const [attempt, setAttempt] = useState(0)
+  const [failedLoad, setFailedLoad] = useState<string>()
   // A screen over this one may show the same page, which should not run twice.
   const focused = useIsFocused()
-  const missing = useMissingFile(slide.type === 'web' ? undefined : slide.sourceRef)
+  const isPage = slide.type === 'web'
+  const offline = !useIsOnline() && isPage
+  const missing = useMissingFile(isPage ? undefined : slide.sourceRef)
+
+  const load = [slide.id, slide.sourceRef, attempt, offline].join()
+  const failed = failedLoad === load
+  const problem = missing
+    ? MISSING
+    : failed && (offline ? OFFLINE_MESSAGE : 'This slide could not be loaded.')
   const aspectRatio = outputAspect(deck.outputFormat, null)
   const preset = slide.presets.find(({ id }) => id === slide.activePresetId)
   return (
@@ -26,20 +42,26 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
       >
         {focused && width > 0 && (
           <SlideStage
+            key={`${attempt}${offline}`}
             slide={slide}
             outputFormat={deck.outputFormat}
             fitMode={deck.fitMode}
             size={{ width, height: width / aspectRatio }}
             crop={preset?.kind === 'crop' ? preset.rect : null}
             highlight={preset?.kind === 'highlight' ? preset : null}
+            onReport={({ action }) => action === 'loadFailed' && setFailedLoad(load)}
           />
         )}
       </View>
-      {missing && (
-        <Type role="alert" tone="accentStrong">
-          This slide’s file is missing from the app’s storage. Its notes are safe; add the file
-          again to show it.
-        </Type>
+      {problem && (
+        <View style={styles.problem}>
+          <Type role="alert" tone="accentStrong" style={styles.words}>
+            {problem}
+          </Type>
+          {!missing && !offline && (
+            <Action label="Retry" icon="refresh-cw" onPress={() => setAttempt(attempt + 1)} />
+          )}
+        </View>
       )}
     </View>
   )
@@ -48,4 +70,6 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
 const styles = StyleSheet.create({
   section: { gap: space.small },
   frame: { borderRadius: radius.box, overflow: 'hidden', backgroundColor: output.black },
+  problem: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  words: { flex: 1 },
 })

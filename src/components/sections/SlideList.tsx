@@ -1,6 +1,7 @@
 // The Editor's slides in order: open one, drag one, or use its menu.
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, type ReactElement } from 'react'
+import { useCallback, useEffect, useRef, type ReactElement } from 'react'
+import type { FlatList } from 'react-native'
 import ReorderableList from 'react-native-reorderable-list'
 import { AddSlideSheet } from '@/components/features/deck/AddSlideSheet'
 import { useCardList } from '@/components/features/deck/Card'
@@ -17,6 +18,17 @@ export function SlideList({ deck }: { deck: Presentation }): ReactElement {
   const list = useCardList()
   const [sheet, openSheet] = useSheet()
   const { id: presentationId, slideIds } = deck
+
+  const scroller = useRef<FlatList<string>>(null)
+  const listed = useRef(slideIds)
+  // A slide added to a long deck would otherwise land out of sight.
+  useEffect(() => {
+    const before = listed.current
+    listed.current = slideIds
+    if (slideIds.length <= before.length) return
+    const index = slideIds.findIndex((id, place) => id !== before[place])
+    scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false })
+  }, [slideIds])
 
   const open = useCallback(
     (slideId: string) => navigation.navigate('SlideDetail', { presentationId, slideId }),
@@ -66,6 +78,7 @@ export function SlideList({ deck }: { deck: Presentation }): ReactElement {
     <>
       <ReorderableList
         {...list}
+        ref={scroller}
         testID="slides"
         shouldUpdateActiveItem
         data={slideIds}

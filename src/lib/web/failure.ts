@@ -23,3 +23,5 @@ export function statusFailure(status: number): PageFailure | null {
   if (status === 404 || status === 410) return 'missing'
   return status >= 500 ? 'server' : null
 }
+
+export const OFFLINE_MESSAGE = 'No connection; the page will load when online'

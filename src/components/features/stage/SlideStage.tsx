@@ -7,6 +7,7 @@ import type { FitMode, OutputFormat, Slide } from '@/types/deck'
 import type { Rect, Size } from '@/types/geometry'
 import type { Highlight, SlideState } from '@/types/stage'
 import { Stage } from './Stage'
+import type { StageRole } from './types'
 
 interface Props {
   slide: Slide
@@ -16,6 +17,7 @@ interface Props {
   size: Size
   crop?: Rect | null
   highlight?: Highlight | null
+  onReport?: StageRole['onReport']
 }
 
 export function SlideStage(props: Props): ReactElement {
@@ -42,6 +44,7 @@ export function SlideStage(props: Props): ReactElement {
       role={{
         pageView: 'leader',
         isLive: false,
+        onReport: props.onReport,
         pixelRatio: PixelRatio.get(),
         addressOf: () => ({ url: slide.sourceRef, scroll: slide.scroll }),
       }}

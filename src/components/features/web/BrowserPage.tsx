@@ -5,13 +5,12 @@ import { Action } from '@/components/primitives/Action'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { Type } from '@/components/primitives/Type'
 import type { Browser } from '@/hooks/useBrowser'
-import { describePageFailure } from '@/lib/web/failure'
+import { describePageFailure, OFFLINE_MESSAGE } from '@/lib/web/failure'
 import { WebSurface } from '@/platform/web-view'
 import { pageVoice } from '@/stores/page-voice'
 import { radius, space, usePalette } from '@/tokens/theme'
 import type { Size } from '@/types/geometry'
 
-const OFFLINE = 'No connection; the page will load when online'
 /** Enlarging always makes the page at least this much bigger. */
 const LEAST_ENLARGEMENT = 1.5
 
@@ -27,7 +26,7 @@ function Obstacle({ browser: { firstUrl, online, page } }: { browser: Browser })
     return (
       <EmptyState
         icon="wifi-off"
-        title={OFFLINE}
+        title={OFFLINE_MESSAGE}
         message="You can still save an address as a slide."
       />
     )
@@ -88,7 +87,7 @@ export function BrowserPage({ browser, viewport, enlarged }: Props): ReactElemen
             {online ? (
               <ActivityIndicator aria-label="Loading the page" color={palette.accent} />
             ) : (
-              <Type role="status">{OFFLINE}</Type>
+              <Type role="status">{OFFLINE_MESSAGE}</Type>
             )}
           </View>
         )
