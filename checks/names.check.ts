@@ -52,12 +52,11 @@ const classNames = captures(typescript.join(), /declare class (\w+) extends Nati
 test('the config lists every module class, in its package', () => {
   expect(classNames).not.toEqual([])
   expect(captures(swift.join(), /public final class (\w+): Module/g)).toEqual(classNames)
-  expect(captures(kotlin.join(), /class (\w+) : Module\(\)/g)).toEqual(classNames)
+  const onAndroid = [...classNames, 'WebViewGuardModule']
+  expect(captures(kotlin.join(), /class (\w+) : Module\(\)/g)).toEqual(onAndroid)
   expect([...config.apple.modules].sort()).toEqual(classNames)
   const packages = captures(kotlin.join('\n'), /^package (.+)$/gm)
-  expect([...config.android.modules].sort()).toEqual(
-    classNames.map((name) => `${packages}.${name}`),
-  )
+  expect([...config.android.modules].sort()).toEqual(onAndroid.map((name) => `${packages}.${name}`))
 })
 
 describe.each(classNames)('%s', (className) => {
@@ -71,6 +70,16 @@ describe.each(classNames)('%s', (className) => {
     const functions = declared.functions.filter((name) => !IOS_ONLY.includes(name))
     expect(nativeModule(kotlin, className)).toEqual({ ...declared, functions })
   })
+})
+
+test('Android’s web view guard has the name, props and events that TypeScript gives it', () => {
+  const declared = read(`${MODULE}/src/web-view-guard.ts`)
+  const source = kotlin.find((text) => text.includes('class WebViewGuardModule')) ?? ''
+  expect(captures(source, /\bName\("(\w+)"/g)).toEqual(captures(declared, /View<\w+>\('(\w+)'/g))
+  expect(captures(source, /Prop\("(\w+)"/g)).toEqual(captures(declared, /^ {2}(\w+):/gm))
+  for (const pattern of [/Events\("(\w+)"/g, /val (\w+) by EventDispatcher/g]) {
+    expect(captures(source, pattern)).toEqual(captures(declared, /^ {2}(on\w+)\(/gm))
+  }
 })
 
 test('no two modules share an event, since iOS would send it to both', () => {

@@ -47,10 +47,19 @@ describe('Info.plist', () => {
     expect(info().LSSupportsOpeningDocumentsInPlace).toBe(false)
   })
 
-  test('asks for the photo library and, for the development client, the local network', () => {
-    expect(
-      Object.keys(info()).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
-    ).toEqual(['NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription'])
+  test('names no permission but those that a choice of the user’s can lead to', () => {
+    const named = Object.keys(info()).filter((key) => /UsageDescription|BackgroundModes/.test(key))
+    expect(named.sort()).toEqual([
+      // iOS offers the camera for a page's file field, and ends an app that lacks this text.
+      'NSCameraUsageDescription',
+      // The development client's.
+      'NSLocalNetworkUsageDescription',
+      // As the camera, for a video.
+      'NSMicrophoneUsageDescription',
+      // As the camera, for the menu of an image in a page.
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ])
   })
 })
 

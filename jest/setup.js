@@ -43,7 +43,7 @@ jest.mock('expo', () => {
     requireNativeModule: (name) =>
       isLocal(name) ? podium().modules[name] : expo.requireNativeModule(name),
     requireNativeView: (name, ...rest) =>
-      isLocal(name) ? podium().OutputPortal : expo.requireNativeView(name, ...rest),
+      isLocal(name) ? podium().views[name] : expo.requireNativeView(name, ...rest),
   }
 })
 

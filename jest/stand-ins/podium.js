@@ -71,7 +71,10 @@ export const modules = {
   PodiumPointer: pointer,
 }
 
-export const OutputPortal = (props) => <View testID="output-portal" {...props} />
+export const views = {
+  PodiumOutputDisplay: (props) => <View testID="output-portal" {...props} />,
+  PodiumWebViewGuard: (props) => <View testID="web-view-guard" {...props} />,
+}
 
 /** A file that the recording opens as a PDF. Each "JPEG" drawn from it is JSON that names its page. */
 export function pdfText(pages, { password, size = { width: 960, height: 540 } } = {}) {

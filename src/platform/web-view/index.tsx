@@ -1,4 +1,5 @@
 // A phone's web view: react-native-webview with no chrome, hidden until its page reports in.
+import { WebViewGuard } from '@modules/podium'
 import pageScript from '@script/page'
 import replicaScript from '@script/replica'
 import { useImperativeHandle, useLayoutEffect, useState, type ReactElement } from 'react'
@@ -58,6 +59,14 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
           injectedJavaScriptBeforeContentLoaded={script}
           injectedJavaScriptBeforeContentLoadedForMainFrameOnly={isReplica}
           injectedJavaScript={script}
+        />
+      )}
+      {key !== null && WebViewGuard && !isReplica && (
+        <WebViewGuard
+          key={`guard ${key}`}
+          // The browser's error page is left to the later runs, which have a document to remove.
+          script={`if (location.protocol !== 'chrome-error:') { ${script} }`}
+          onDownload={events.onFileDownload}
         />
       )}
     </View>
