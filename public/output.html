@@ -4,5 +4,7 @@
     <meta charset="utf-8" />
     <title>Output</title>
   </head>
-  <body style="margin: 0; overflow: hidden; cursor: none; user-select: none"></body>
+  <body
+    style="margin: 0; background: #000; overflow: hidden; cursor: none; user-select: none"
+  ></body>
 </html>

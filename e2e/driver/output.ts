@@ -69,21 +69,16 @@ export async function colourOn(page: Page, x = 0.5, y = 0.5): Promise<string> {
   return colourName(colourAt(await screenPixels(page), x, y))
 }
 
-/** Records a small picture of each frame that the window paints, until the result is called. */
-export async function recordFrames(page: Page): Promise<() => Promise<PNG[]>> {
+/** Adds a small picture of each frame that the window paints to `frames`, until `stop`. */
+export async function recordFrames(page: Page): Promise<{ frames: PNG[]; stop(): Promise<void> }> {
   const session = await page.context().newCDPSession(page)
-  const frames: string[] = []
-  const acks: Promise<unknown>[] = []
+  const frames: PNG[] = []
   session.on('Page.screencastFrame', ({ data, sessionId }) => {
-    frames.push(data)
-    acks.push(Promise.allSettled([session.send('Page.screencastFrameAck', { sessionId })]))
+    void Promise.allSettled([session.send('Page.screencastFrameAck', { sessionId })])
+    frames.push(PNG.sync.read(Buffer.from(data, 'base64')))
   })
-  await session.send('Page.startScreencast', { format: 'png', maxWidth: 320, maxHeight: 180 })
-  return async () => {
-    await session.send('Page.stopScreencast')
-    await Promise.all(acks)
-    return frames.map((data) => PNG.sync.read(Buffer.from(data, 'base64')))
-  }
+  await session.send('Page.startScreencast', { format: 'png', maxWidth: 160, maxHeight: 90 })
+  return { frames, stop: () => session.detach() }
 }
 
 /** The name of every colour in a picture, but for its outermost pixels, which scaling blurs. */

@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: 0,
+    zIndex: 2,
     borderRadius: radius.round,
     backgroundColor: output.black,
     pointerEvents: 'none',

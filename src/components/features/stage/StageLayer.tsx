@@ -47,6 +47,9 @@ export function StageLayer(props: Props): ReactElement {
   const box = boxStyle(relativeTo(placement.content, placement.window), window)
   const size = { width: box.width, height: box.height }
 
+  const isVideo = content.kind === 'video'
+  const waiting = isVideo ? styles.waitingVideo : styles.waiting
+
   const onStatus = useCallback(
     (status: LayerStatus) => onLayerStatus(id, status),
     [id, onLayerStatus],
@@ -54,7 +57,10 @@ export function StageLayer(props: Props): ReactElement {
   useLayoutEffect(() => () => onStatus('loading'), [onStatus, content.kind])
 
   return (
-    <View aria-hidden={!visible} style={[window, styles.window, !visible && styles.waiting]}>
+    <View
+      aria-hidden={!visible}
+      style={[window, styles.window, isVideo && styles.video, !visible && waiting]}
+    >
       <View style={box}>
         <ErrorBoundary resetKey={content.kind} onError={() => onStatus('failed')}>
           {contentView(content, aspect, { id, placement, size, active, role, onStatus })}
@@ -69,4 +75,8 @@ const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
   // Still laid out and running, which `display: none` would not be.
   waiting: { opacity: 0, pointerEvents: 'none' },
+  // A player that is hidden or covered delivers no frame, and would come in black. So it waits on
+  // top, at an opacity that is too low to change a pixel.
+  video: { zIndex: 1 },
+  waitingVideo: { opacity: 0.0015, pointerEvents: 'none' },
 })

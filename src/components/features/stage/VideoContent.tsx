@@ -1,5 +1,4 @@
 // A video on a stage. Each stage has a player of its own, as Android draws a player in one view only.
-import { useEventListener } from 'expo'
 import { useVideoPlayer, VideoView } from 'expo-video'
 import { useEffect, useState, type ReactElement } from 'react'
 import { files } from '@/platform/files'
@@ -10,24 +9,18 @@ import { usePlayback } from './usePlayback'
 type Props = ContentProps & { video: Video }
 
 function Player({ uri, ...props }: Props & { uri: string }): ReactElement {
-  const { id, video, size, active, role, onStatus } = props
-  const [loaded, setLoaded] = useState(false)
   const player = useVideoPlayer(uri, (created) => {
     created.muted = true
     // Otherwise iOS takes the external display for its own player.
     created.allowsExternalPlayback = false
   })
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onStatus('failed')
-    if (status === 'readyToPlay') setLoaded(true)
-  })
-  usePlayback(player, { id, video, loaded, active, role, onStatus })
+  usePlayback(player, props)
 
   return (
     <VideoView
       player={player}
-      style={size}
+      style={props.size}
       contentFit="fill"
       nativeControls={false}
       allowsVideoFrameAnalysis={false}

@@ -1,7 +1,7 @@
 // Makes a player do what the show says. The live stage's player keeps the time; the others follow.
 import { useEventListener } from 'expo'
-import type { VideoPlayer } from 'expo-video'
-import { useEffect, useRef } from 'react'
+import type { VideoPlayer, VideoPlayerStatus } from 'expo-video'
+import { useEffect, useRef, useState } from 'react'
 import type { VideoContent } from '@/types/stage'
 import type { ContentProps } from './types'
 
@@ -9,24 +9,39 @@ const REPORT_EVERY_MS = 250
 /** Well over the time between reports, since a seek shows more than a little lag does. */
 const DRIFT_SEC = 0.6
 
-interface Playback extends Pick<ContentProps, 'id' | 'active' | 'role' | 'onStatus'> {
-  video: VideoContent
-  loaded: boolean
-}
-
-function configure(player: VideoPlayer, settings: Partial<VideoPlayer>): void {
+/** A player is a native object that is driven by assignment, not a value of React's. */
+function assign(player: VideoPlayer, settings: Partial<VideoPlayer>): void {
   Object.assign(player, settings)
 }
 
-export function usePlayback(player: VideoPlayer, playback: Playback): void {
-  const { id, video, loaded, active, role, onStatus } = playback
+/** Stays true through the buffering of later seeks. */
+function useHasLoaded(player: VideoPlayer, onStatus: ContentProps['onStatus']): boolean {
+  const [loaded, setLoaded] = useState(false)
+  useEffect(() => {
+    function note({ status }: { status: VideoPlayerStatus }): void {
+      if (status === 'error') onStatus('failed')
+      if (status !== 'readyToPlay') return
+      setLoaded(true)
+      onStatus('ready')
+    }
+    const subscription = player.addListener('statusChange', note)
+    note(player)
+    return () => subscription.remove()
+  }, [player, onStatus])
+  return loaded
+}
+
+export function usePlayback(
+  player: VideoPlayer,
+  { id, video, active, role, onStatus }: ContentProps & { video: VideoContent },
+): void {
   const { status, positionSec, take, loop } = video
   const { isLive, onReport } = role
-  const playing = loaded && active && status === 'playing'
+  const playing = useHasLoaded(player, onStatus) && active && status === 'playing'
   const leads = playing && isLive
-  const lastTake = useRef<number | null>(null)
+  const last = useRef({ take: -1, leads: false })
 
-  useEffect(() => configure(player, { loop, muted: !leads }), [player, loop, leads])
+  useEffect(() => assign(player, { loop, muted: !leads }), [player, loop, leads])
 
   useEffect(() => {
     if (playing) player.play()
@@ -34,14 +49,11 @@ export function usePlayback(player: VideoPlayer, playback: Playback): void {
   }, [player, playing, take])
 
   useEffect(() => {
-    if (!loaded) return
-    const isNewTake = lastTake.current === null || take > lastTake.current
-    lastTake.current = take
-    const drift = Math.abs(player.currentTime - positionSec)
-    const mustSeek = isNewTake ? drift > 0 : !leads && status !== 'ended' && drift > DRIFT_SEC
-    if (mustSeek) configure(player, { currentTime: positionSec })
-    onStatus('ready')
-  }, [player, loaded, leads, status, positionSec, take, onStatus])
+    const follows = !(leads && last.current.leads) && status !== 'ended'
+    const hasDrifted = follows && Math.abs(player.currentTime - positionSec) > DRIFT_SEC
+    if (take > last.current.take || hasDrifted) assign(player, { currentTime: positionSec })
+    last.current = { take, leads }
+  }, [player, leads, status, positionSec, take])
 
   useEffect(() => {
     if (!leads) return
