@@ -57,5 +57,9 @@ export const manifest: chrome.runtime.ManifestV3 = {
   ],
   content_security_policy: {
     extension_pages: "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'",
+    sandbox:
+      "sandbox allow-scripts; default-src blob: data:; script-src 'self' data: 'wasm-unsafe-eval'",
   },
+  // The PowerPoint library starts a worker of its own making, which the app's pages may not.
+  sandbox: { pages: ['deck-reader.html'] },
 }

@@ -27,7 +27,9 @@ function bundleScripts() {
     minify: true,
     format: 'iife',
     target: ['safari16.4', 'chrome100'],
-    loader: { '.bcmap': 'binary' },
+    loader: { '.bcmap': 'binary', '.wasm': 'dataurl' },
+    // A plain script has no address of its own, and some libraries resolve against theirs on load.
+    define: { 'import.meta.url': '"https://script.invalid/"' },
     write: false,
     logLevel: 'error',
   })

@@ -9,3 +9,9 @@ declare module '@script/*' {
   const source: string
   export default source
 }
+
+/** In a bundled script: the file as a `data:` address. */
+declare module '*.wasm' {
+  const address: string
+  export default address
+}

@@ -18,7 +18,7 @@ export interface ReadPage {
   details: PageDetails
 }
 
-function fallbackTitle(fileName: string, pageNumber: number): string {
+export function fallbackTitle(fileName: string, pageNumber: number): string {
   const page = `, page ${pageNumber}`
   return shorten(titleFromFileName(fileName), LIMITS.titleLength - page.length) + page
 }

@@ -1,4 +1,5 @@
 // On a phone a tool is a hidden web view with no network. Its script is an asset, not app code.
+import deckReader from '@script/deck-reader.txt'
 import pdfReader from '@script/pdf-reader.txt'
 import { Asset } from 'expo-asset'
 import { File } from 'expo-file-system'
@@ -9,7 +10,7 @@ import { create } from 'zustand'
 import { fromText, READY, toText } from './text-messages'
 import type { ToolName, Workshop } from './types'
 
-const SCRIPTS: Record<ToolName, number> = { 'pdf-reader': pdfReader }
+const SCRIPTS: Record<ToolName, number> = { 'pdf-reader': pdfReader, 'deck-reader': deckReader }
 
 /** Workers and wasm need a real origin. Nothing can be at this one: `.invalid` never resolves. */
 const ORIGIN = 'https://workshop.invalid/'

@@ -1,5 +1,5 @@
-// A tool's side: runs in a worker on the desktop, and in a hidden web view on a phone.
-import { createBirpc } from 'birpc'
+// A tool's side: runs in a worker or sandboxed page on the desktop, and a hidden web view on a phone.
+import { createBirpc, type ChannelOptions } from 'birpc'
 import { fromText, READY, toText } from './text-messages'
 import type { ToolFile } from './types'
 
@@ -9,15 +9,27 @@ const scope = globalThis as typeof globalThis & {
   receiveFromApp?: (text: string) => void
 }
 
+const portChannel = (port: MessagePort): ChannelOptions => ({
+  post: (message) => port.postMessage(message),
+  on: (receive) => void (port.onmessage = (event) => receive(event.data)),
+})
+
 export function serveTool(createCalls: (file: ToolFile) => object): void {
+  function serve(channel: ChannelOptions): void {
+    const calls = createCalls({ size: () => app.size(), read: (...range) => app.read(...range) })
+    const app: ToolFile = createBirpc<ToolFile, object>(calls, channel)
+  }
+
   const bridge = scope.ReactNativeWebView
-  const calls = createCalls({ size: () => app.size(), read: (...range) => app.read(...range) })
-  const app: ToolFile = createBirpc<ToolFile, object>(calls, {
-    post: (message) => (bridge ? bridge.postMessage(toText(message)) : postMessage(message)),
-    on(receive) {
-      if (bridge) scope.receiveFromApp = (text) => receive(fromText(text))
-      else addEventListener('message', (event) => receive(event.data))
-    },
-  })
-  bridge?.postMessage(READY)
+  if (bridge) {
+    serve({
+      post: (message) => bridge.postMessage(toText(message)),
+      on: (receive) => void (scope.receiveFromApp = (text) => receive(fromText(text))),
+    })
+    bridge.postMessage(READY)
+  } else if ('parent' in scope) {
+    addEventListener('message', ({ source, ports: [port] }) => {
+      if (source === parent && port) serve(portChannel(port))
+    })
+  } else serve(portChannel(scope as MessagePort))
 }

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react'
 
 /** A tool is the script `NAME.entry.ts`, which calls `serveTool`. */
-export type ToolName = 'pdf-reader'
+export type ToolName = 'pdf-reader' | 'deck-reader'
 
 /** The one stored file that a tool may read. */
 export interface ToolFile {
@@ -23,7 +23,7 @@ export interface ToolLink {
 }
 
 export interface Workshop {
-  /** Runs a tool off the app's thread. On a phone it has a DOM; on the desktop it is a worker. */
+  /** Runs a tool off the app's thread. */
   connect(
     name: ToolName,
     listener: { onMessage(message: unknown): void; onStopped(): void },

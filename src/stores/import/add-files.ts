@@ -4,6 +4,7 @@ import { picker } from '@/platform/picker'
 import { reportFailure } from '@/stores/toasts'
 import type { Slide } from '@/types/deck'
 import type { Placement } from '@/types/routes'
+import { importDeck } from './deck'
 import { importImage, importVideo } from './media'
 import { importPdf } from './pdf'
 import { replacePdfOf } from './pdf-replace'
@@ -12,8 +13,9 @@ import type { Importer } from './types'
 
 export type SlideFileKind = 'pdf' | 'deck' | 'image' | 'video'
 
-const IMPORTERS: Partial<Record<SlideFileKind, Importer>> = {
+const IMPORTERS: Record<SlideFileKind, Importer> = {
   pdf: importPdf,
+  deck: importDeck,
   image: importImage,
   video: importVideo,
 }
@@ -23,7 +25,7 @@ export function addFiles(kind: SlideFileKind, placement: Placement): void {
   if (kind === 'pdf') documents.warm()
   picker
     .pick(kind, { multiple: true })
-    .then((picked) => queueImports(picked, IMPORTERS[kind] ?? importPdf, placement))
+    .then((picked) => queueImports(picked, IMPORTERS[kind], placement))
     .catch(reportFailure('The files could not be opened'))
 }
 
