@@ -60,14 +60,17 @@ export function LayerHost({ children }: { children: ReactNode }): ReactElement {
     restoreFocus.current = undefined
   }, [covered])
 
+  // A phone would otherwise flatten these views while they are reachable, and so take every screen
+  // out of the window and put it back each time that a sheet opens or closes.
   return (
     <>
-      <View style={styles.app} {...(covered && dialogs.unreachable)}>
+      <View collapsable={false} style={styles.app} {...(covered && dialogs.unreachable)}>
         {children}
       </View>
       {layers.map(([id, content], index) => (
         <View
           key={id}
+          collapsable={false}
           style={StyleSheet.absoluteFill}
           {...(index < layers.length - 1 && dialogs.unreachable)}
         >

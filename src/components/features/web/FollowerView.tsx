@@ -22,7 +22,12 @@ export function FollowerView(props: PageViewProps): ReactElement {
     <>
       <ReplicaView {...props} use="output" />
       {live && (
-        <View aria-hidden={shown !== 'live'} testID="page-live" style={[StyleSheet.absoluteFill, { opacity: shown === 'live' ? 1 : 0 }]}>
+        <View
+          aria-hidden={shown !== 'live'}
+          collapsable={false}
+          testID="page-live"
+          style={[StyleSheet.absoluteFill, { opacity: shown === 'live' ? 1 : 0 }]}
+        >
           <LiveSurface key={live.load} {...props} live={live} seed={seed} />
         </View>
       )}
