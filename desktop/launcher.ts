@@ -29,6 +29,8 @@ const WINDOW_FLAGS = [
   '--no-default-browser-check',
   '--disable-popup-blocking',
   '--disable-features=Translate',
+  // The app deals with a page that hangs, and the browser's own dialog would show on the output.
+  '--disable-hang-monitor',
   '--hide-crash-restore-bubble',
   // Keeps the warning about these flags out of the app's window.
   '--test-type',

@@ -8,6 +8,8 @@ import { ensureBrowser } from '../../desktop/install-browser'
 import { APP_URL, BROWSER_FLAGS } from '../../desktop/manifest'
 
 export const PHONE = { width: 390, height: 844 }
+export const LOOPBACK_ONLY =
+  '--host-resolver-rules=MAP localhost 127.0.0.1, MAP *.localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'
 
 export interface LaunchOptions {
   viewport?: { width: number; height: number }
@@ -37,12 +39,7 @@ export async function launchApp({
     viewport,
     hasTouch: touch,
     ignoreDefaultArgs: ['--disable-extensions'],
-    args: [
-      ...BROWSER_FLAGS,
-      '--disable-quic',
-      '--disable-sync',
-      '--host-resolver-rules=MAP localhost 127.0.0.1, MAP *.localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-    ],
+    args: [...BROWSER_FLAGS, '--disable-quic', '--disable-sync', LOOPBACK_ONLY],
   })
   const devtools = await context.browser()!.newBrowserCDPSession()
   await devtools.send('Extensions.loadUnpacked', { path: extension })

@@ -1,4 +1,4 @@
-// Reads and edits the response headers of a page that a view shows.
+// Reads and edits the headers of a page that a view shows.
 export interface Header {
   name: string
   value?: string
@@ -37,4 +37,13 @@ export function isFile(headers: Header[]): boolean {
 
 export function withoutCookies(headers: Header[]): Header[] {
   return headers.filter(({ name }) => name.toLowerCase() !== 'set-cookie')
+}
+
+/** Takes these `name=value` pairs out of a request's cookies. */
+export function withoutSentCookies(headers: Header[], pairs: string[]): Header[] {
+  return headers.flatMap((header) => {
+    if (header.name.toLowerCase() !== 'cookie' || !header.value) return header
+    const kept = header.value.split('; ').filter((pair) => !pairs.includes(pair))
+    return kept.length ? { name: header.name, value: kept.join('; ') } : []
+  })
 }

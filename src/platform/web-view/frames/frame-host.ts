@@ -1,7 +1,7 @@
 // The iframe of a view: it makes the frame, sends it to addresses, and judges what comes back.
 import { isWebAddress } from '@/lib/web/address'
 import { statusFailure } from '@/lib/web/failure'
-import { allowFraming, isFile } from '@/lib/web/headers'
+import { allowFraming, isFile, type Header } from '@/lib/web/headers'
 import type { Question } from '@/lib/web/signals'
 import type { Greeting } from '@/lib/web/wire'
 import { files } from '@/platform/files'
@@ -12,16 +12,18 @@ import { captureFrame } from './capture'
 import { DialogSlot } from './dialogs'
 import { addFrame, scriptDocument, type Frame } from './frame-element'
 import { claimFrame, releaseFrames } from './owners'
-import type { Commit, FrameId, FrameOwner, Response } from './owners'
+import type { Commit, FrameId, FrameOwner, Request, Response } from './owners'
 import { listenToFrames } from './router'
+import { SiteCrossing } from './site-crossing'
 
-const CRASH_CHECK_MS = 100
+const SUCCESSOR_MS = { idle: 50, loading: 1000 }
 
 export abstract class FrameHost extends BaseView implements FrameOwner {
   /** The top document, once one has arrived. */
   protected document: { id: string; origin: string | undefined } | null = null
   private frame: Frame | null = null
   private id: FrameId | null = null
+  private readonly crossing = new SiteCrossing()
   private readonly dialogs = new DialogSlot((dialog) => this.props.onDialog?.(dialog))
 
   constructor(
@@ -74,6 +76,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     // To a frame that is on the page already, an address with a fragment means only a scroll.
     if (!this.id || url.includes('#')) this.close()
     this.dialogs.cancel()
+    this.crossing.end()
     this.expect()
     this.report({ url, loading: true })
     if (!this.script && !isWebAddress(url)) return this.fail('load')
@@ -101,10 +104,16 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     this.frame?.element.contentWindow?.location.replace(this.location.url)
   }
 
-  starting(): boolean {
+  starting(request: Request): boolean {
     if (this.props.follower && !this.expecting) return false
     this.report({ loading: true })
-    return true
+    if (!this.frame || !SiteCrossing.isNeeded(request)) return true
+    void this.crossing.follow(this.frame.element, request.url)
+    return false
+  }
+
+  sending(headers: Header[]): Header[] {
+    return this.crossing.trim(headers)
   }
 
   responded({
@@ -128,16 +137,22 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     this.arrive()
     this.link.stop()
     this.dialogs.cancel()
+    this.crossing.end()
     this.document = { id: documentId, origin: originOf(url) }
   }
 
   ended(documentId: string): void {
-    // A document that navigated has a successor by then; a crashed one leaves a dead frame.
+    // A document that navigated is soon followed by another. One that crashed is not, nor one that
+    // went to an address that is no web page, such as `about:blank`.
+    const wait = this.location.loading ? SUCCESSOR_MS.loading : SUCCESSOR_MS.idle
     setTimeout(async () => {
-      if (!this.id || documentId !== this.document?.id) return
-      const alive = await chrome.webNavigation.getFrame(this.id)
-      if (!alive && documentId === this.document?.id) this.fail('crashed')
-    }, CRASH_CHECK_MS)
+      if (!this.id) return
+      // The browser answers only after it has sent the events that came before.
+      const frame = await chrome.webNavigation.getFrame(this.id)
+      if (documentId !== this.document?.id || this.expecting) return
+      if (!frame || frame.documentId === documentId) this.fail('crashed')
+      else if (!isWebAddress(frame.url)) this.fail('load')
+    }, wait)
   }
 
   asked(question: Question, origin: string): Promise<unknown> {

@@ -1,4 +1,5 @@
 // Which view each of the browser's frames belongs to.
+import type { Header } from '@/lib/web/headers'
 import type { Question } from '@/lib/web/signals'
 import { VIEW_ORIGIN } from '@/lib/web/wire'
 
@@ -8,6 +9,7 @@ export interface FrameId {
 }
 
 export type Commit = chrome.webNavigation.WebNavigationTransitionCallbackDetails
+export type Request = chrome.webRequest.OnBeforeRequestDetails
 export type Response = chrome.webRequest.OnHeadersReceivedDetails
 
 /** A view, as the browser's events reach it. All but `asked` are about its top frame. */
@@ -16,7 +18,8 @@ export interface FrameOwner {
   /** The browser has named the frame, so its events can be told from any other's. */
   identified(frame: FrameId): void
   /** The frame is about to make a request. False refuses it. */
-  starting(): boolean
+  starting(request: Request): boolean
+  sending(headers: Header[]): Header[]
   responded(response: Response): chrome.webRequest.BlockingResponse
   committed(commit: Commit): void
   failed(url: string, error: string): void

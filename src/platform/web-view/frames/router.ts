@@ -4,9 +4,8 @@ import { withoutCookies } from '@/lib/web/headers'
 import { readQuestion } from '@/lib/web/signals'
 import { LIFELINE, PENDING, VIEW_ORIGIN } from '@/lib/web/wire'
 import { enclosingOwner, identifyFrame, keyOf, noteNesting, ownerOf } from './owners'
-import type { FrameId, Response } from './owners'
+import type { FrameId, Request, Response } from './owners'
 
-type Request = chrome.webRequest.OnBeforeRequestDetails
 type Verdict = chrome.webRequest.BlockingResponse | undefined
 
 const SITES = ['http://*/*', 'https://*/*']
@@ -47,7 +46,12 @@ function serveView(request: Request): Verdict {
 
 function judgeRequest(request: Request): Verdict {
   noteNesting(request)
-  return isSite(request.url) && ownerOf(request)?.starting() === false ? STAY : undefined
+  return isSite(request.url) && ownerOf(request)?.starting(request) === false ? STAY : undefined
+}
+
+function editRequest(request: chrome.webRequest.OnBeforeSendHeadersDetails): Verdict {
+  const owner = ownerOf(request)
+  return owner && { requestHeaders: owner.sending(request.requestHeaders ?? []) }
 }
 
 /** Only a view's top frame may have its headers lifted, so a page can frame no more than usual. */
@@ -84,6 +88,11 @@ export function listenToFrames(): void {
     'requestBody',
   ])
   webRequest.onBeforeRequest.addListener(judgeRequest, frames, ['blocking'])
+  webRequest.onBeforeSendHeaders.addListener(editRequest, frames, [
+    'blocking',
+    'requestHeaders',
+    'extraHeaders',
+  ])
   webRequest.onHeadersReceived.addListener(
     editResponse,
     { urls: SITES, types: ['sub_frame', 'xmlhttprequest'] },
