@@ -9,6 +9,10 @@ const project = (system) => ({
     '^@script/(.*)$': '<rootDir>/generated/text/$1.js',
     '^@phone/(.*)$': '<rootDir>/jest/$1',
   },
+  transform: {
+    '\\.mjs$': require(`jest-expo/${system}/jest-preset`).transform['\\.[jt]sx?$'],
+    '\\.txt$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   // These ship only as ES modules.
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|birpc|htmlparser2|entities|dom(handler|utils|elementtype|-serializer))',

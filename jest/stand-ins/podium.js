@@ -78,7 +78,7 @@ export const views = {
 
 /** A file that the recording opens as a PDF. Each "JPEG" drawn from it is JSON that names its page. */
 export function pdfText(pages, { password, size = { width: 960, height: 540 } } = {}) {
-  return `%PDF-1.7\n%${JSON.stringify({ password, sizes: Array(pages).fill(size) })}\n`
+  return `%PDF-1.7\n%${JSON.stringify({ password, sizes: Array(pages).fill(size) })}\nstartxref\n0\n%%EOF\n`
 }
 
 export const hardware = {
