@@ -98,9 +98,9 @@ export class Page {
     )
   }
 
-  noteLocation({ url, canGoBack }: PageLocation): void {
+  noteLocation({ url, loading, canGoBack }: PageLocation): void {
     if (!this.relay.state.decision.browsed && !pageStatus(this.id).retryAt) this.home = url
-    this.relay.happen({ type: 'address', address: url })
+    this.relay.happen({ type: 'address', address: url, moving: loading })
     this.set({ canGoBack, leftAddress: url !== this.home })
   }
 

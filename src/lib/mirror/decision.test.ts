@@ -14,7 +14,11 @@ const happening = fc.oneof(
   fc.record({ type: fc.constantFrom('loaded', 'liveReady') }),
   fc.record({ type: fc.constant('plugged'), plugged: fc.constantFrom(true, true, false) }),
   fc.record({ type: fc.constant('stream'), painted: fc.boolean() }),
-  fc.record({ type: fc.constant('address'), address: fc.constantFrom(HOME, WATCH, ONCE) }),
+  fc.record({
+    type: fc.constant('address'),
+    address: fc.constantFrom(HOME, WATCH, ONCE),
+    moving: fc.boolean(),
+  }),
   fc.record({
     type: fc.constant('media'),
     media: fc.constantFrom('none', 'idle', 'video', 'webgl'),
@@ -55,7 +59,8 @@ function always(rule) {
 describe('whatever happens', () => {
   it('loads no one-time address, and after browsing only video or WebGL', () =>
     always((state, before) => {
-      if (state.loads === before.loads) return
+      if (state.loads <= before.loads) return
+      expect(state.moving).toBe(false)
       expect(state.live.address).not.toBe(ONCE)
       if (state.browsed) expect(['video', 'webgl']).toContain(state.media)
     }))

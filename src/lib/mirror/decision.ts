@@ -23,6 +23,8 @@ export interface Decision {
   plugged: boolean
   streamPainted: boolean
   address: string
+  /** The leader is on its way to `address`, and what is known of its page may be of the last one. */
+  moving: boolean
   loaded: boolean
   media: Media
   /** The presenter has acted since the slide's address was loaded, so replay cannot catch up. */
@@ -38,7 +40,7 @@ export interface Decision {
 export type Happening =
   | { type: 'plugged'; plugged: boolean }
   | { type: 'stream'; painted: boolean }
-  | { type: 'address'; address: string }
+  | { type: 'address'; address: string; moving: boolean }
   | { type: 'media'; media: Media }
   | { type: 'verdict'; same: boolean }
   /** `started`: the leader loads the slide's address. `opened`: any new document begins. */
@@ -57,6 +59,7 @@ export const UNDECIDED: Decision = {
   plugged: false,
   streamPainted: false,
   address: '',
+  moving: false,
   browsed: false,
   loads: 0,
 }
@@ -84,13 +87,13 @@ function apply(state: Decision, happening: Happening): Decision {
     case 'stream':
       return { ...state, streamPainted: happening.painted }
     case 'started':
-      return { ...state, ...NEW_DOCUMENT, browsed: false }
+      return { ...state, ...NEW_DOCUMENT, browsed: false, loads: 0 }
     case 'opened':
       return { ...state, ...NEW_DOCUMENT }
     case 'loaded':
       return { ...state, loaded: true }
     case 'address':
-      return { ...state, address: happening.address }
+      return { ...state, address: happening.address, moving: happening.moving }
     case 'media':
       return { ...state, media: happening.media }
     case 'touched': {
@@ -108,13 +111,15 @@ function apply(state: Decision, happening: Happening): Decision {
   }
 }
 
-function stillFits({ media, touched, address }: Decision, live: LiveView): boolean {
+function stillFits({ media, touched, address, moving }: Decision, live: LiveView): boolean {
   if (live.hasMedia !== (media !== 'none')) return false
-  return !(media === 'video' && touched && pageOf(address) !== pageOf(live.address))
+  // A site that routes to another video is loaded anew there, as replay may have chosen otherwise.
+  const routed = touched && !moving && pageOf(address) !== pageOf(live.address)
+  return !(media === 'video' && routed)
 }
 
 function mayLoad(state: Decision): boolean {
-  if (!state.plugged || !state.loaded || state.loads >= MAX_LOADS) return false
+  if (!state.plugged || !state.loaded || state.moving || state.loads >= MAX_LOADS) return false
   if (state.givenUp === pageOf(state.address) || !isRepeatable(state.address)) return false
   if (state.media === 'video') return true
   return state.media === 'webgl' ? !state.touched : !state.browsed

@@ -35,7 +35,8 @@ async function reportIn(role, ...messages) {
 function received(role) {
   const wires = []
   const window = new Proxy({}, { get: () => ({ receive: (wire) => wires.push(wire) }) })
-  for (const [call] of viewFor(role).injectJavaScript.mock.calls) new Function('window', call)(window)
+  for (const [call] of viewFor(role).injectJavaScript.mock.calls)
+    new Function('window', call)(window)
   return wires.filter((wire) => wire[0] === CARRIED).map((wire) => JSON.parse(wire.slice(1)))
 }
 
@@ -43,6 +44,7 @@ async function loadedShow() {
   const screen = await render(<Show plugged />)
   await reportIn('replica', { type: 'hello' })
   await reportIn('leader', { type: 'hello', seed: 7 }, { type: 'ready' })
+  await navigate(viewFor('leader'), ADDRESS, false)
   await say('replica', { type: 'painted' })
   return screen
 }
