@@ -1,8 +1,16 @@
 // The Library, the Editor and Slide Detail, as a user works them.
 import { expect, type Locator, type Page } from '@playwright/test'
 
-export const button = (phone: Page, name: string): Locator =>
-  phone.getByRole('button', { name, exact: true })
+/** A button with that name, or a row with that label above a line of detail. */
+export function button(within: Page | Locator, name: string): Locator {
+  const page = 'page' in within ? within.page() : within
+  const rows = within
+    .getByRole('button', { name })
+    .filter({ has: page.getByText(name, { exact: true }) })
+  return within
+    .getByRole('button', { name, exact: true })
+    .or(rows.and(page.locator(':not([aria-label])')))
+}
 
 /** The Editor's row for a slide, from 1. Only rows near the scroll position exist. */
 export const slideRow = (phone: Page, number: number): Locator =>
@@ -14,7 +22,7 @@ export const deckRow = (phone: Page, title: string): Locator =>
 
 /** Presses a button of the open sheet. */
 export async function choose(phone: Page, name: string): Promise<void> {
-  await phone.getByRole('dialog').getByRole('button', { name, exact: true }).click()
+  await button(phone.getByRole('dialog'), name).click()
 }
 
 /** From the Library. Ends in the Editor. */
@@ -95,5 +103,7 @@ export async function deckMenu(phone: Page, title: string, item: string): Promis
 export function pageOrder(phone: Page): Promise<number[]> {
   return phone
     .getByRole('button', { name: /^Slide \d+: / })
-    .evaluateAll((rows) => rows.map((row) => Number(/\d+$/.exec(row.ariaLabel!))))
+    .evaluateAll((rows) =>
+      rows.map((row) => Number(/\d+(?=\n)/.exec((row as HTMLElement).innerText))),
+    )
 }

@@ -43,13 +43,7 @@ export function GroupRow({
   )
   if (!press.onPress) return <View style={[styles.row, style]}>{content}</View>
   return (
-    <Tappable
-      row
-      aria-label={label}
-      accessibilityHint={detail}
-      {...press}
-      style={[styles.row, style]}
-    >
+    <Tappable row {...press} style={[styles.row, style]}>
       {content}
     </Tappable>
   )

@@ -43,13 +43,7 @@ export function MenuSheet({ items, ...sheet }: Props): ReactElement {
 function Row({ label, icon, detail, danger, onPress }: MenuItem): ReactElement {
   const tone = danger ? 'accentStrong' : 'text'
   return (
-    <Tappable
-      row
-      aria-label={label}
-      accessibilityHint={detail}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Tappable row onPress={onPress} style={styles.row}>
       <Glyph name={icon} size={18} tone={tone} />
       <View style={styles.words}>
         <Type look="strong" tone={tone} numberOfLines={2}>

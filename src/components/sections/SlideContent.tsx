@@ -1,13 +1,14 @@
 // A slide as the audience will first see it, or why it cannot be shown. It is silent and untouchable.
 import { useIsFocused } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useId, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SlideStage } from '@/components/features/stage/SlideStage'
 import { Action } from '@/components/primitives/Action'
 import { Type } from '@/components/primitives/Type'
 import { useMissingFile } from '@/hooks/useMissingFile'
+import { usePage } from '@/stores/pages'
 import { outputAspect } from '@/lib/geometry/frame'
-import { OFFLINE_MESSAGE } from '@/lib/web/failure'
+import { describePageFailure, OFFLINE_MESSAGE } from '@/lib/web/failure'
 import { dialogs } from '@/platform/dialog'
 import { useIsOnline } from '@/platform/network'
 import { output, radius, space } from '@/tokens/theme'
@@ -19,18 +20,24 @@ const MISSING =
 export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation }): ReactElement {
   const [width, setWidth] = useState(0)
   const [attempt, setAttempt] = useState(0)
-  const [failedLoad, setFailedLoad] = useState<string>()
   // A screen over this one may show the same page, which should not run twice.
   const focused = useIsFocused()
   const isPage = slide.type === 'web'
   const offline = !useIsOnline() && isPage
   const missing = useMissingFile(isPage ? undefined : slide.sourceRef)
 
-  const load = [slide.id, slide.sourceRef, attempt, offline].join()
-  const failed = failedLoad === load
-  const problem = missing
-    ? MISSING
-    : failed && (offline ? OFFLINE_MESSAGE : 'This slide could not be loaded.')
+  // The page loads again when any of these changes.
+  const pageId = JSON.stringify([
+    useId(),
+    slide.id,
+    slide.sourceRef,
+    slide.scroll,
+    attempt,
+    offline,
+  ])
+  const { failure } = usePage(pageId)
+  const pageProblem = failure && (offline ? OFFLINE_MESSAGE : describePageFailure(failure))
+  const problem = missing ? MISSING : pageProblem
   const aspectRatio = outputAspect(deck.outputFormat, null)
   const preset = slide.presets.find(({ id }) => id === slide.activePresetId)
   return (
@@ -42,14 +49,13 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
       >
         {focused && width > 0 && (
           <SlideStage
-            key={`${attempt}${offline}`}
+            pageId={pageId}
             slide={slide}
             outputFormat={deck.outputFormat}
             fitMode={deck.fitMode}
             size={{ width, height: width / aspectRatio }}
             crop={preset?.kind === 'crop' ? preset.rect : null}
             highlight={preset?.kind === 'highlight' ? preset : null}
-            onReport={({ action }) => action === 'loadFailed' && setFailedLoad(load)}
           />
         )}
       </View>

@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native'
 import { GlyphAction } from '@/components/primitives/GlyphAction'
+import { Tag } from '@/components/primitives/Tag'
 import { Tappable, type TappableProps } from '@/components/primitives/Tappable'
 import { Type } from '@/components/primitives/Type'
 import { radius, size, space, typeStyles, usePalette } from '@/tokens/theme'
@@ -35,7 +36,12 @@ interface Props extends Omit<TappableProps, 'children'> {
   slide: Slide | null | undefined
   title: string
   detail: string
-  tags?: ReactNode
+  tag: string
+  accent?: boolean
+  /** A small sign after the tag. */
+  sign?: ReactNode
+  /** Read by screen readers before the rest. */
+  prefix?: string
   /** Drawn before the thumbnail. */
   rail?: ReactNode
   lifted?: boolean
@@ -43,17 +49,21 @@ interface Props extends Omit<TappableProps, 'children'> {
   onMenu: () => void
 }
 
-export function Card({
-  slide,
-  title,
-  detail,
-  tags,
-  rail,
-  lifted,
-  menuLabel,
-  onMenu,
-  ...press
-}: Props): ReactElement {
+export function Card(props: Props): ReactElement {
+  const {
+    slide,
+    title,
+    detail,
+    tag,
+    accent,
+    sign,
+    prefix = '',
+    rail,
+    lifted,
+    menuLabel,
+    onMenu,
+    ...press
+  } = props
   const palette = usePalette()
   const height = useCardHeight()
   const { width, fontScale } = useWindowDimensions()
@@ -66,7 +76,12 @@ export function Card({
   return (
     <View style={[styles.card, surface]}>
       {rail}
-      <Tappable row {...press} style={[styles.body, !rail && styles.inset]}>
+      <Tappable
+        row
+        aria-label={`${prefix}${title}, ${detail}, ${tag}`}
+        {...press}
+        style={[styles.body, !rail && styles.inset]}
+      >
         <SlideThumbnail slide={slide} size={cramped ? size.smallThumbnail : size.thumbnail} />
         <View style={styles.words}>
           <Type look="lead" numberOfLines={1} style={styles.line}>
@@ -75,7 +90,10 @@ export function Card({
           <Type look="figure" tone="textSoft" numberOfLines={1} style={styles.line}>
             {detail}
           </Type>
-          <View style={styles.tags}>{tags}</View>
+          <View style={styles.tags}>
+            {tag !== '' && <Tag label={tag} accent={accent} />}
+            {sign}
+          </View>
         </View>
       </Tappable>
       <GlyphAction label={menuLabel} icon="more-vertical" onPress={onMenu} />

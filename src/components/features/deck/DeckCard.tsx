@@ -1,6 +1,5 @@
 // A presentation in the Library.
 import type { ReactElement } from 'react'
-import { Tag } from '@/components/primitives/Tag'
 import { countOf, shortDate } from '@/lib/deck/words'
 import type { PresentationSummary } from '@/types/deck'
 import { Card } from './Card'
@@ -12,16 +11,14 @@ interface Props {
 }
 
 export function DeckCard({ deck, onOpen, onMenu }: Props): ReactElement {
-  const slides = countOf(deck.slideCount, 'slide')
   const when = shortDate(deck.lastOpenedAt ?? deck.createdAt, new Date())
   const detail = `${deck.lastOpenedAt ? 'Opened' : 'Created'} ${when}`
   return (
     <Card
-      aria-label={`${deck.title}, ${slides}, ${detail}`}
       slide={deck.firstSlide}
       title={deck.title}
       detail={detail}
-      tags={<Tag label={slides} />}
+      tag={countOf(deck.slideCount, 'slide')}
       onPress={onOpen}
       menuLabel={`Options for ${deck.title}`}
       onMenu={onMenu}

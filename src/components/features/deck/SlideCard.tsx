@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list'
 import { Glyph } from '@/components/primitives/Glyph'
-import { Tag } from '@/components/primitives/Tag'
 import { Type } from '@/components/primitives/Type'
 import { useSlide } from '@/hooks/useDeck'
 import { SLIDE_TYPE_NAMES, slideDetail, slideName } from '@/lib/deck/words'
@@ -30,18 +29,13 @@ export const SlideCard = memo(function SlideCard({
   const title = slide ? slideName(slide) : ''
   return (
     <Card
-      aria-label={`Slide ${number}: ${title}`}
+      prefix={`Slide ${number}: `}
       slide={slide}
       title={title}
       detail={slide ? slideDetail(slide) : ''}
-      tags={
-        slide && (
-          <>
-            <Tag label={SLIDE_TYPE_NAMES[slide.type]} accent={slide.type === 'web'} />
-            {slide.presets.length > 0 && <Glyph name="crop" size={14} tone="textSoft" />}
-          </>
-        )
-      }
+      tag={slide ? SLIDE_TYPE_NAMES[slide.type] : ''}
+      accent={slide?.type === 'web'}
+      sign={Boolean(slide?.presets.length) && <Glyph name="crop" size={14} tone="textSoft" />}
       rail={
         // The slide's menu does the same for the keyboard and for screen readers.
         <Pressable

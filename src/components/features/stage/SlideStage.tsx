@@ -7,7 +7,6 @@ import type { FitMode, OutputFormat, Slide } from '@/types/deck'
 import type { Rect, Size } from '@/types/geometry'
 import type { Highlight, SlideState } from '@/types/stage'
 import { Stage } from './Stage'
-import type { StageRole } from './types'
 
 interface Props {
   slide: Slide
@@ -17,13 +16,15 @@ interface Props {
   size: Size
   crop?: Rect | null
   highlight?: Highlight | null
-  onReport?: StageRole['onReport']
+  /** The key of a web slide's page, for a caller that watches it. A new key loads it again. */
+  pageId?: string
 }
 
 export function SlideStage(props: Props): ReactElement {
   const { slide, outputFormat, fitMode, size, crop = null, highlight = null } = props
   // Each mount is a page of its own, and loads again when the slide's address changes.
-  const id = `${useId()}${slide.id}${slide.sourceRef}${slide.scroll?.x},${slide.scroll?.y}`
+  const ownId = `${useId()}${slide.id}${slide.sourceRef}${slide.scroll?.x},${slide.scroll?.y}`
+  const id = props.pageId ?? ownId
   const state = useMemo<SlideState>(() => {
     const content = slide.type === 'web' ? { kind: 'page' as const } : stillContent(slide)
     return {
@@ -44,7 +45,6 @@ export function SlideStage(props: Props): ReactElement {
       role={{
         pageView: 'leader',
         isLive: false,
-        onReport: props.onReport,
         pixelRatio: PixelRatio.get(),
         addressOf: () => ({ url: slide.sourceRef, scroll: slide.scroll }),
       }}
