@@ -55,10 +55,9 @@ async function showApp(devtools: DevTools, extension: string): Promise<string> {
   const { targetId } = (await created).targetInfo as { targetId: string }
   const attach = { targetId, flatten: true }
   const { sessionId } = await devtools.send<{ sessionId: string }>('Target.attachToTarget', attach)
-  await devtools.send('Page.enable', {}, sessionId)
-  const arrived = devtools.next('Page.frameNavigated')
   await devtools.send('Page.navigate', { url: APP_URL }, sessionId)
-  await arrived
+  // The browser holds this back until the new document is in place.
+  await devtools.send('Runtime.evaluate', { expression: '0' }, sessionId)
   // Otherwise a back gesture would leave the app for the empty first page.
   await devtools.send('Page.resetNavigationHistory', {}, sessionId)
   return targetId
