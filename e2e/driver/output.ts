@@ -69,13 +69,19 @@ export async function colourOn(page: Page, x = 0.5, y = 0.5): Promise<string> {
   return colourName(colourAt(await screenPixels(page), x, y))
 }
 
+/** `paintedAt` is in milliseconds since 1970. */
+export type Frame = PNG & { paintedAt: number }
+
 /** Adds a small picture of each frame that the window paints to `frames`, until `stop`. */
-export async function recordFrames(page: Page): Promise<{ frames: PNG[]; stop(): Promise<void> }> {
+export async function recordFrames(
+  page: Page,
+): Promise<{ frames: Frame[]; stop(): Promise<void> }> {
   const session = await page.context().newCDPSession(page)
-  const frames: PNG[] = []
-  session.on('Page.screencastFrame', ({ data, sessionId }) => {
+  const frames: Frame[] = []
+  session.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
     void Promise.allSettled([session.send('Page.screencastFrameAck', { sessionId })])
-    frames.push(PNG.sync.read(Buffer.from(data, 'base64')))
+    const picture = PNG.sync.read(Buffer.from(data, 'base64'))
+    frames.push(Object.assign(picture, { paintedAt: (metadata.timestamp ?? NaN) * 1000 }))
   })
   await session.send('Page.startScreencast', { format: 'png', maxWidth: 160, maxHeight: 90 })
   return { frames, stop: () => session.detach() }
