@@ -49,7 +49,6 @@ async function importPdf(pages) {
 beforeEach(() => jest.spyOn(console, 'error'))
 
 afterEach(async () => {
-  await screen.unmount()
   hardware.unplugDisplay()
   for (const { id } of await repository.presentations.list()) {
     await repository.presentations.remove(id)
@@ -117,13 +116,13 @@ test('the other screens draw', async () => {
   await createDeck()
   await importPdf(2)
   await press('Output format')
-  await press(/4:3/, 'radio')
+  await press('4:3', 'radio')
   await press('Back')
   await press('Export PDF')
   await press('Back')
-  await press(/^Slide 1/)
+  await press('Slide 1')
   await type('Notes', 'Breathe')
-  await press(/crop/i)
+  await press('Add crop')
   await until(() => screen.getByTestId('rect-canvas'))
   await press('Back')
   await press('Back')

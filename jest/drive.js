@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 
-const PATIENCE = { timeout: 30_000 }
+const PATIENCE = { timeout: 10_000 }
 const SCREEN = { x: 0, y: 0, width: 390, height: 844 }
 
 const laidOut = new WeakSet()
@@ -27,7 +27,9 @@ async function catchUp() {
 /** Gives `check`'s result once it stops throwing. */
 export const until = (check) => waitFor(() => catchUp().then(check), PATIENCE)
 
-export async function press(name, role = 'button') {
+/** `start` is how the control's name starts, after any icon. */
+export async function press(start, role = 'button') {
+  const name = new RegExp(`^\\W*${start}\\b`)
   await fireEvent.press(await until(() => screen.getByRole(role, { name, disabled: false })))
 }
 
