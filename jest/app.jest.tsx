@@ -46,16 +46,23 @@ async function importPdf(pages) {
   await until(() => screen.getByRole('button', { name: /^Slide 1: Title 1/ }))
 }
 
-beforeEach(() => jest.spyOn(console, 'error'))
+/** React Native's warnings, such as for a style that only the web has, fail the test. */
+let complaints
+
+beforeEach(() => {
+  complaints = []
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')))
+  }
+})
 
 afterEach(async () => {
   hardware.unplugDisplay()
   for (const { id } of await repository.presentations.list()) {
     await repository.presentations.remove(id)
   }
-  // Effects also run outside the steps of a test, as they do on a phone.
-  const errors = console.error.mock.calls.filter(([text]) => !/\bact\(/.test(text))
-  expect(errors).toEqual([])
+  // Timers also fire between the steps of a test, as they do on a phone.
+  expect(complaints.filter((text) => !text.includes('act(...)'))).toEqual([])
 })
 
 test('a PDF is imported, presented on a display, and goes on alone when that is unplugged', async () => {
@@ -97,15 +104,20 @@ test('a web slide has a view in the output, and keeps the phone’s when that is
   const leaders = () => webViews.filter(({ props }) => props.source.uri === url)
   await createDeck()
   const [{ id }] = await repository.presentations.list()
-  await act(() => repository.slides.add({ presentationId: id }, [{ type: 'web', sourceRef: url }]))
+  await act(() =>
+    repository.slides.add({ presentationId: id }, [{ type: 'web', title: 'Site', sourceRef: url }]),
+  )
 
   await plug()
   await press('Present')
   await mode('dual')
-  const [leader] = await until(() => (expect(leaders()).toHaveLength(1), leaders()))
+  await until(() => expect(leaders()).toHaveLength(1))
+  const [leader] = leaders()
   const data = encodeOwn({ type: 'hello', loaded: true })
   await act(async () => leader.props.onMessage({ nativeEvent: { data } }))
-  within(output()).getAllByTestId('web-view', { includeHiddenElements: true })
+  expect(within(output()).getAllByTestId('web-view', { includeHiddenElements: true })).not.toEqual(
+    [],
+  )
 
   await unplug()
   await mode('single')

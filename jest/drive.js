@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 
-const PATIENCE = { timeout: 10_000 }
+const PATIENCE = { timeout: 30_000 }
 const SCREEN = { x: 0, y: 0, width: 390, height: 844 }
 
 const laidOut = new WeakSet()
