@@ -6,11 +6,10 @@ import { expect, test } from 'vitest'
 import which from 'which'
 import { find, run, tool, type Printed } from './project'
 
+const has = (program: string): boolean => which.sync(program, { nothrow: true }) !== null
+
 async function ktlint(args: string[]): Promise<Printed> {
-  if (which.sync('ktlint', { nothrow: true })) return run('ktlint', args)
-  if (!which.sync('micromamba', { nothrow: true })) {
-    throw new Error('The Kotlin check needs ktlint on the PATH, or micromamba to install it with.')
-  }
+  if (has('ktlint')) return run('ktlint', args)
   const prefix = join(envPaths('web-presentation', { suffix: '' }).cache, 'ktlint')
   if (!existsSync(join(prefix, 'bin', 'ktlint'))) {
     await run('micromamba', ['create', '-y', '-q', '-p', prefix, '-c', 'conda-forge', 'ktlint=1.8'])
@@ -25,7 +24,11 @@ test('the Swift parses', async () => {
   expect(stderr).toContain(`${files.length} files`)
 })
 
-test('the Kotlin parses and keeps its style', async () => {
+test('the Kotlin parses and keeps its style', async ({ skip }) => {
+  skip(
+    !has('ktlint') && !has('micromamba'),
+    'NOT CHECKED: install ktlint, or micromamba to fetch it',
+  )
   const files = find('modules/*/android/**/*.kt')
   expect(files).not.toEqual([])
   expect((await ktlint(files)).stdout).toBe('')

@@ -4,5 +4,10 @@ import { defineConfig } from 'vitest/config'
 const MINUTES = 60_000
 
 export default defineConfig({
-  test: { include: ['checks/*.check.ts'], testTimeout: 5 * MINUTES, hookTimeout: 20 * MINUTES },
+  test: {
+    reporters: 'verbose',
+    include: ['checks/*.check.ts'],
+    testTimeout: 5 * MINUTES,
+    hookTimeout: 20 * MINUTES,
+  },
 })
