@@ -42,13 +42,9 @@ async function open(file: string, typed?: string): Promise<Size[]> {
   }
 }
 
-async function close(file: string): Promise<void> {
-  const document = opened.get(file)
-  if (!document) return
-  clearTimeout(document.idleTimer)
-  await Promise.allSettled([document.pages])
-  opened.delete(file)
-  await documents.close(file)
+function close(file: string): Promise<void> {
+  clearTimeout(opened.get(file)?.idleTimer)
+  return opened.delete(file) ? documents.close(file) : Promise.resolve()
 }
 
 /** Runs `work` with the PDF open. */
@@ -82,5 +78,6 @@ export const openPdf = (file: string, password?: string): Promise<Size[]> =>
 
 /** Lets go of a file that is about to be removed. */
 export async function forgetPdf(file: string): Promise<void> {
+  await Promise.allSettled([opened.get(file)?.pages])
   await Promise.all([close(file), secrets.remove(file)])
 }

@@ -7,10 +7,13 @@ import { createRenderQueue, Withdrawn, type Job } from '@/lib/pictures/queue'
 import { documents } from '@/platform/documents'
 import { files } from '@/platform/files'
 import type { PageSource, Picture, PictureSource, PictureWant, Urgency } from '@/types/picture'
-import { detailPath, drawDetail, drawPage, isWhole, pagePath, reuseDetail } from './pictures-cache'
+import { cachePath, drawDetail, drawPage, forgetCache, isCached } from './pictures-cache'
 import { forgetPdf, MissingPdfError } from './pictures-documents'
 
 export { openPdf, pdfPassword } from './pictures-documents'
+
+/** Redrawing a progress bar for every page would cost a good part of drawing the page. */
+const PROGRESS_MS = 200
 
 const queue = createRenderQueue(documents.concurrency)
 /** Nothing may be drawn from these again: it would bring their cache folders back. */
@@ -19,6 +22,7 @@ const removed = new Set<string>()
 beforeFileRemoval(async (file) => {
   removed.add(file)
   await queue.drain(file)
+  forgetCache(file)
   await forgetPdf(file)
 })
 
@@ -26,11 +30,11 @@ export const { putOnStage } = queue
 
 /** Where a picture is or will be, and for a PDF page how to look for it and make it. */
 interface Route extends Omit<Picture, 'uri'> {
-  cached?: { has(path: string): Promise<boolean>; job: Job }
+  cached?: { has(): Promise<boolean>; job: Job }
 }
 
 function pageJob(source: PageSource): Job {
-  return { ...source, key: pagePath(source, pageDrawing(source)), work: () => drawPage(source) }
+  return { ...source, key: cachePath(source, pageDrawing(source)), work: () => drawPage(source) }
 }
 
 function routeTo(source: PictureSource, want: PictureWant): Route {
@@ -38,14 +42,12 @@ function routeTo(source: PictureSource, want: PictureWant): Route {
     return { file: (want === 'thumbnail' && source.thumbFile) || source.file, region: WHOLE }
   }
   const detail = detailDrawing(source, want)
-  if (detail) {
-    const file = detailPath(source, detail)
-    const job = { ...source, key: file, work: () => drawDetail(source, detail) }
-    return { file, region: detail.region, cached: { has: reuseDetail, job } }
-  }
-  const drawing = want === 'thumbnail' ? thumbnailDrawing(source) : pageDrawing(source)
-  const cached = { has: isWhole, job: pageJob(source) }
-  return { file: pagePath(source, drawing), region: WHOLE, cached }
+  const drawing = detail ?? (want === 'thumbnail' ? thumbnailDrawing : pageDrawing)(source)
+  const file = cachePath(source, drawing)
+  const job = detail
+    ? { ...source, key: file, work: () => drawDetail(source, detail) }
+    : pageJob(source)
+  return { file, region: drawing.region, cached: { has: () => isCached(source, drawing), job } }
 }
 
 async function enqueue(job: Job, urgency: Urgency, signal?: AbortSignal): Promise<void> {
@@ -65,7 +67,7 @@ export async function loadPicture(
 ): Promise<Picture> {
   const { file, region, cached } = routeTo(source, want)
   if (cached) {
-    if (!(await cached.has(file))) await enqueue(cached.job, urgency, signal)
+    if (!(await cached.has())) await enqueue(cached.job, urgency, signal)
   } else if ((await files.size(file)) === null) {
     throw new Error('The image is missing from the app’s storage. Add it again.')
   }
@@ -86,6 +88,7 @@ export async function renderPages(
   if (signal?.aborted) rest.abort()
   const failed: number[] = []
   let done = 0
+  let reportedAt = 0
 
   async function render(source: PageSource): Promise<void> {
     try {
@@ -99,6 +102,8 @@ export async function renderPages(
       failed.push(source.pageNumber)
     }
     done += 1
+    if (done < sources.length && Date.now() - reportedAt < PROGRESS_MS) return
+    reportedAt = Date.now()
     onProgress?.(done)
   }
 

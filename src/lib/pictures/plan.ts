@@ -1,11 +1,12 @@
 // Which drawing of a PDF page answers a wish for a picture: its pixels and its name in the cache.
-import { THUMBNAIL_SIDE } from '@/lib/deck/limits'
 import { clamp, WHOLE } from '@/lib/geometry/rect'
 import type { Rect, Size } from '@/types/geometry'
 import type { PageSource, PictureWant } from '@/types/picture'
 
 /** Pixels on the longer side of a page's kept picture. */
 export const PAGE_SIDE = 1920
+/** A quarter, which the desktop makes from a drawn page at almost no cost. */
+const THUMBNAIL_SIDE = PAGE_SIDE / 4
 export const JPEG_QUALITY = 0.9
 
 /** No drawing is larger, whatever the page or the display: 48 MB while it is made. */
@@ -16,6 +17,10 @@ export const MAX_SIDE = 8192
 const GRID = 240
 /** A picture may be stretched this far before a sharper one is drawn. */
 const STRETCH = 1.05
+
+const DETAIL = 'detail-'
+
+export const isDetailName = (name: string): boolean => name.startsWith(DETAIL)
 
 export interface Drawing {
   /** The file's name in the document's cache. */
@@ -63,5 +68,5 @@ export function detailDrawing(source: PageSource, want: PictureWant): Drawing | 
   const width = Math.min(Math.round((want.width * w) / want.region.w), Math.floor(widest))
   if (!(width > Math.max(1, pageDrawing(source).width * w * STRETCH))) return null
   const region = { x, y, w, h }
-  return { name: `${baseName(source)}-${gridName(region)}-${width}.jpg`, region, width }
+  return { name: `${DETAIL}${baseName(source)}-${gridName(region)}-${width}.jpg`, region, width }
 }

@@ -1,75 +1,69 @@
 // PDFs on the desktop: PDFium in a few workers, which also encode and store the pages.
-import type { Size } from '@/types/geometry'
 import { PdfWorker } from './pdf-worker'
-import type { Request } from './protocol'
 import type { Documents } from './types'
 
 const WORKERS = Math.min(navigator.hardwareConcurrency, 4)
 /** How long warmed workers wait for a file to be picked. */
 const WARM_MS = 120_000
 
+/** The open files. */
 const passwords = new Map<string, string | undefined>()
-/** Each worker, with the number of its unanswered requests. */
-const workers = new Map<PdfWorker, number>()
+let workers: PdfWorker[] = []
 let warmTimer: ReturnType<typeof setTimeout> | undefined
 
-function startWorker(): PdfWorker {
-  const worker = new PdfWorker()
-  workers.set(worker, 0)
+const living = (): PdfWorker[] => (workers = workers.filter((worker) => !worker.ended))
+
+function startWorker(rehearse: boolean): PdfWorker {
+  const worker = new PdfWorker({ rehearse })
+  workers.push(worker)
   return worker
 }
 
-function leastBusy(): PdfWorker {
-  for (const worker of workers.keys()) if (worker.ended) workers.delete(worker)
-  const [first] = [...workers].sort(([, a], [, b]) => a - b)
-  return first && (first[1] === 0 || workers.size >= WORKERS) ? first[0] : startWorker()
-}
-
-async function ask(worker: PdfWorker, request: Request): Promise<Size[]> {
-  workers.set(worker, workers.get(worker)! + 1)
-  try {
-    return await worker.ask(request)
-  } finally {
-    if (workers.has(worker)) workers.set(worker, workers.get(worker)! - 1)
-  }
-}
+/** Nothing waits behind another page, which may hang; the callers keep to `concurrency`. */
+const freeWorker = (): PdfWorker =>
+  living().find((worker) => worker.unanswered === 0) ?? startWorker(false)
 
 /** WebAssembly memory never shrinks, so only ending a worker gives it back. */
 function endIdleWorkers(): void {
   if (passwords.size > 0 || warmTimer) return
-  for (const [worker, requests] of workers) if (requests === 0) worker.end()
+  for (const worker of living()) if (worker.unanswered === 0) worker.end()
+}
+
+function stopWarming(): void {
+  clearTimeout(warmTimer)
+  warmTimer = undefined
+  endIdleWorkers()
 }
 
 export const documents: Documents = {
   concurrency: WORKERS,
 
   warm() {
-    leastBusy()
-    while (workers.size < WORKERS) startWorker()
     clearTimeout(warmTimer)
-    warmTimer = setTimeout(() => {
-      warmTimer = undefined
-      endIdleWorkers()
-    }, WARM_MS)
+    warmTimer = setTimeout(stopWarming, WARM_MS)
+    while (living().length < WORKERS) startWorker(true)
   },
 
   async open(file, password) {
-    const pages = await ask(leastBusy(), { kind: 'measure', file, password })
-    passwords.set(file, password)
-    clearTimeout(warmTimer)
-    warmTimer = undefined
-    return pages
+    try {
+      const pages = await freeWorker().ask({ kind: 'measure', file, password })
+      passwords.set(file, password)
+      stopWarming()
+      return pages
+    } finally {
+      endIdleWorkers()
+    }
   },
 
   async renderPage(file, page, width, options) {
     const password = passwords.get(file)
-    await ask(leastBusy(), { kind: 'render', file, password, page, width, ...options })
+    await freeWorker().ask({ kind: 'render', file, password, page, width, ...options })
   },
 
   async close(file) {
     passwords.delete(file)
-    const holders = [...workers.keys()].filter((worker) => worker.file === file)
-    await Promise.allSettled(holders.map((worker) => ask(worker, { kind: 'close' })))
+    const holders = living().filter((worker) => worker.files.has(file))
+    await Promise.allSettled(holders.map((worker) => worker.ask({ kind: 'close', file })))
     endIdleWorkers()
   },
 

@@ -1,32 +1,46 @@
 // One PDF worker, seen from the app. One that crashes or hangs is ended and takes no more work.
 import type { Size } from '@/types/geometry'
-import type { Reply, Request } from './protocol'
+import type { Modules, Reply, Request } from './protocol'
 import { DocumentError } from './types'
 
 /** Far above the slowest real page. */
 const HUNG_MS = 30_000
 
-let compiled: Promise<WebAssembly.Module> | undefined
+/** All workers share these, and with them the code that the browser has optimised. */
+let modules: Promise<Modules> | undefined
+
+async function compileModules(): Promise<Modules> {
+  const compile = (name: string): Promise<WebAssembly.Module> =>
+    WebAssembly.compileStreaming(fetch(`/pdfium/${name}.wasm`))
+  const [pdfium, jpeg] = await Promise.all([compile('pdfium'), compile('jpeg')])
+  return { pdfium, jpeg }
+}
 
 export class PdfWorker {
   ended = false
-  /** The file that it may have open, which cannot be removed meanwhile. */
-  file: string | null = null
+  /** Requests for files that it has not answered yet. */
+  unanswered = 0
+  /** Files that it may have open, which cannot be removed meanwhile. */
+  readonly files = new Set<string>()
 
   private readonly worker = new Worker('/scripts/pdf.js')
   private last: Promise<unknown>
 
-  constructor() {
-    compiled ??= WebAssembly.compileStreaming(fetch('/pdfium/pdfium.wasm'))
-    this.last = compiled.then((wasm) => this.exchange({ kind: 'start', wasm }))
-    this.last.catch(() => this.end())
+  /** A worker that will wait for its first file should rehearse meanwhile. */
+  constructor({ rehearse }: { rehearse: boolean }) {
+    modules ??= compileModules()
+    this.last = modules
+      .then((compiled) => this.exchange({ kind: 'start', ...compiled, rehearse }))
+      .catch(() => this.end())
   }
 
   /** Requests run in turn. */
-  ask(request: Request): Promise<Size[]> {
-    this.file = 'file' in request ? request.file : null
-    const answer = Promise.allSettled([this.last]).then(() => this.exchange(request))
-    this.last = answer
+  ask(request: Exclude<Request, { kind: 'start' }>): Promise<Size[]> {
+    if (request.kind === 'close') this.files.delete(request.file)
+    else this.files.add(request.file)
+    this.unanswered += 1
+    const answer = this.last.then(() => this.exchange(request)).finally(() => this.unanswered--)
+    this.last = Promise.allSettled([answer])
     return answer
   }
 
@@ -36,20 +50,18 @@ export class PdfWorker {
   }
 
   private async exchange(request: Request): Promise<Size[]> {
+    if (this.ended) throw new Error('The PDF engine could not start.')
+    let timer: ReturnType<typeof setTimeout> | undefined
     const reply = await new Promise<Reply>((resolve) => {
-      if (this.ended) return resolve({ crash: 'it could not start' })
-      const timer = setTimeout(() => resolve({ crash: 'it took too long' }), HUNG_MS)
-      const settle = (outcome: Reply): void => {
-        clearTimeout(timer)
-        resolve(outcome)
-      }
-      this.worker.onmessage = (event: MessageEvent<Reply>) => settle(event.data)
+      timer = setTimeout(() => resolve({ crash: 'It took too long.' }), HUNG_MS)
+      this.worker.onmessage = (event: MessageEvent<Reply>) => resolve(event.data)
       this.worker.onerror = (event) => {
         event.preventDefault()
-        settle({ crash: event.message })
+        resolve({ crash: event.message })
       }
       this.worker.postMessage(request)
     })
+    clearTimeout(timer)
     if ('pages' in reply) return reply.pages
     if ('fault' in reply) throw new DocumentError(reply.fault)
     this.end()

@@ -2,6 +2,8 @@
 import type { Size } from '@/types/geometry'
 import type { DocumentFault, RenderOptions } from './types'
 
+export type Modules = Record<'pdfium' | 'jpeg', WebAssembly.Module>
+
 export interface PdfFile {
   file: string
   password?: string
@@ -13,9 +15,9 @@ export interface PageRequest extends PdfFile, RenderOptions {
 }
 
 export type Request =
-  | { kind: 'start'; wasm: WebAssembly.Module }
+  | ({ kind: 'start'; rehearse: boolean } & Modules)
   | ({ kind: 'measure' } & PdfFile)
   | ({ kind: 'render' } & PageRequest)
-  | { kind: 'close' }
+  | { kind: 'close'; file: string }
 
 export type Reply = { pages: Size[] } | { fault: DocumentFault } | { crash: string }

@@ -16,7 +16,7 @@ export interface RenderOptions {
   target: string
   /** The part of the displayed page to draw; `width` is then this part's. */
   region?: Rect
-  /** A smaller JPEG of the same picture. */
+  /** A second JPEG of the same picture. `width` is a quarter of the first's. */
   thumbnail?: { target: string; width: number }
 }
 

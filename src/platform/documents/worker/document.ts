@@ -1,15 +1,14 @@
 // A PDF open in PDFium, read from storage only as its parts are needed.
-import type { PdfFile } from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
 import type { Size } from '@/types/geometry'
 import { heap, readFloats, struct, type Pdfium } from './pdfium'
-import { openToRead } from './storage'
+import type { ReadableFile } from './storage'
 
 const PASSWORD_ERROR = 4
 /** What PDFium itself gives a page with no usable box. */
 const LETTER: Size = { width: 612, height: 792 }
 
-export interface OpenPdf extends PdfFile {
+export interface OpenPdf {
   handle: number
   /** The form environment, or 0 when the file has no form. */
   form: number
@@ -18,8 +17,8 @@ export interface OpenPdf extends PdfFile {
   close(): void
 }
 
-export async function openPdf(api: Pdfium, { file, password }: PdfFile): Promise<OpenPdf> {
-  const source = await openToRead(file)
+/** Closes `source` when the PDF is closed or cannot be opened. */
+export function openPdf(api: Pdfium, source: ReadableFile, password = ''): OpenPdf {
   let bytesRead = 0
   const readBlock = api.pdfium.addFunction((_: number, at: number, to: number, size: number) => {
     bytesRead += size
@@ -33,7 +32,7 @@ export async function openPdf(api: Pdfium, { file, password }: PdfFile): Promise
     source.close()
   }
 
-  const handle = api.FPDF_LoadCustomDocument(access, password ?? '')
+  const handle = api.FPDF_LoadCustomDocument(access, password)
   if (!handle) {
     const locked = api.FPDF_GetLastError() === PASSWORD_ERROR
     release()
@@ -43,8 +42,6 @@ export async function openPdf(api: Pdfium, { file, password }: PdfFile): Promise
   const form = formInfo && api.PDFiumExt_InitFormFillEnvironment(handle, formInfo)
 
   return {
-    file,
-    password,
     handle,
     form,
     bytesRead: () => bytesRead,

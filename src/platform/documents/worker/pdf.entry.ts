@@ -1,44 +1,65 @@
 // The PDF worker: answers the app's requests, with at most one file open.
 import { isStorageFull } from '@/lib/errors'
-import type { PdfFile, Reply, Request } from '@/platform/documents/protocol'
+import { JPEG_QUALITY, PAGE_SIDE } from '@/lib/pictures/plan'
+import { createJpegEncoder, type JpegEncoder } from '@/platform/documents/jpeg/encoder'
+import type { PageRequest, PdfFile, Reply, Request } from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
 import type { Size } from '@/types/geometry'
 import { measurePages, openPdf, type OpenPdf } from './document'
 import { drawPage } from './draw'
-import { storePictures } from './encode'
 import { supplyFonts } from './fonts'
 import { startPdfium, type Pdfium } from './pdfium'
+import { rehearsalPdf } from './rehearsal'
+import { openToRead, store } from './storage'
 
 /** A file is opened afresh after this much of it was read, which frees what PDFium kept. */
 const KEPT_BYTES = 8_000_000
 
 let api: Pdfium
-let current: OpenPdf | undefined
+let jpeg: JpegEncoder
+let current: (PdfFile & OpenPdf) | undefined
 
 function close(): void {
   current?.close()
   current = undefined
 }
 
-async function opened(wanted: PdfFile): Promise<OpenPdf> {
-  const same = current?.file === wanted.file && current.password === wanted.password
+async function opened({ file, password }: PdfFile): Promise<OpenPdf> {
+  const same = current?.file === file && current.password === password
   if (!same || current!.bytesRead() > KEPT_BYTES) close()
-  return (current ??= await openPdf(api, wanted))
+  return (current ??= { file, password, ...openPdf(api, await openToRead(file), password) })
+}
+
+async function rehearse(): Promise<void> {
+  const pdf = openPdf(api, await rehearsalPdf(jpeg))
+  drawPage(api, pdf, { page: 1, width: PAGE_SIDE }, jpeg.encode)
+  pdf.close()
+}
+
+async function render(request: PageRequest): Promise<void> {
+  const { target, thumbnail } = request
+  const writes = drawPage(api, await opened(request), request, (pixels) => [
+    store(target, jpeg.encode(pixels)),
+    thumbnail && store(thumbnail.target, jpeg.encode(jpeg.quarter(pixels))),
+  ])
+  // Both end before a failure is told, so that neither holds its file against removal.
+  await Promise.allSettled(writes)
+  await Promise.all(writes)
 }
 
 async function answer(request: Request): Promise<Size[] | void> {
   switch (request.kind) {
     case 'start':
-      api = await startPdfium(request.wasm)
-      return supplyFonts(api)
+      api = await startPdfium(request.pdfium)
+      jpeg = createJpegEncoder(request.jpeg, JPEG_QUALITY)
+      supplyFonts(api)
+      return request.rehearse ? rehearse() : undefined
     case 'measure':
       return measurePages(api, await opened(request))
     case 'render':
-      return drawPage(api, await opened(request), request, (pixels) =>
-        storePictures(pixels, request),
-      )
+      return render(request)
     case 'close':
-      return close()
+      if (current?.file === request.file) close()
   }
 }
 

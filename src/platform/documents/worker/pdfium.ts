@@ -3,9 +3,22 @@ import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium'
 
 export type Pdfium = WrappedPdfiumModule
 
+/** A page that needs more fails, and leaves the machine to the show. */
+const MAX_HEAP_BYTES = 768 * 2 ** 20
+
+/** Throws, because PDFium answers a refused allocation by silently leaving the image out. */
+function limitHeap({ env }: WebAssembly.Imports): void {
+  const resize = env!.emscripten_resize_heap as (bytes: number) => boolean
+  env!.emscripten_resize_heap = (bytes: number) => {
+    if (bytes >>> 0 > MAX_HEAP_BYTES) throw new Error('The page needs too much memory.')
+    return resize(bytes)
+  }
+}
+
 export async function startPdfium(wasm: WebAssembly.Module): Promise<Pdfium> {
   const api = await init({
     instantiateWasm(imports: WebAssembly.Imports, ready: (it: WebAssembly.Instance) => void) {
+      limitHeap(imports)
       WebAssembly.instantiate(wasm, imports).then(ready, reportError)
       return {}
     },
