@@ -100,12 +100,8 @@ test.describe('by touch', () => {
     })
     const offsets = () =>
       Promise.all([leader, live].map((view) => view.evaluate(() => Math.round(scrollY))))
-    await expect
-      .poll(async () => {
-        const [a, b] = await offsets()
-        return a > 100 && a === b
-      })
-      .toBe(true)
+    await expect.poll(async () => (await offsets())[0]).toBeGreaterThan(100)
+    await expect.poll(async () => new Set(await offsets()).size).toBe(1)
 
     await expect(liveView(output)).toBeAttached()
     expect(await leader.evaluate(() => [localStorage.count, document.cookie])).toEqual([
@@ -158,11 +154,12 @@ test('drift changes the output to the stream with no flash', async ({ app: { pho
   await expect(liveView(output)).toBeAttached()
   await expect(copyIn(pageView(output, 'follower'))).toBeAttached()
   await expect.poll(() => colourOn(output)).toBe('blue')
-  const stop = await recordFrames(output)
+  const { frames, stop } = await recordFrames(output)
   await clickInPage(phone, 'button')
   await expectOutputText(output, 'Real: true')
   await colourOn(output)
-  expect(new Set((await stop()).map((frame) => colourName(colourAt(frame, 0.5, 0.5))))).toEqual(
+  await stop()
+  expect(new Set(frames.map((frame) => colourName(colourAt(frame, 0.5, 0.5))))).toEqual(
     new Set(['blue']),
   )
 })

@@ -16,7 +16,9 @@ export const markAttribute = (state: string): string => `data-mirror-${state}`
 
 export function markSelectors(css: string): string {
   // `:focus-visible` is for the keyboard's user, so the audience is spared its rings.
-  return css.replace(STATE_SELECTOR, (_, state: string) => `[${markAttribute(state)}]`)
+  const marked = css.replace(STATE_SELECTOR, (_, state: string) => `[${markAttribute(state)}]`)
+  // No script defines a replica's custom elements, and pages hide those that are not.
+  return marked.replace(/(?<!\\):defined\b/g, ':is(*)')
 }
 
 function cleanAttributes(attributes: Attributes, tag: string): void {

@@ -74,6 +74,9 @@ export const fromReplica = z.object({ type: z.enum(['hello', 'painted']) })
 const id = z.int()
 const size = z.number().check(z.gte(0), z.lte(16_384))
 
+/** `recipe` is the arguments of `Element.animate`, as JSON. */
+const animation = z.extend(playback, { id, recipe: z.string() })
+
 /** One step of a streamed document. Ids are those that rrweb gave the nodes. */
 export const streamPart = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('dom'), event: z.looseObject({ type: z.int(), data: z.unknown() }) }),
@@ -85,6 +88,7 @@ export const streamPart = z.discriminatedUnion('kind', [
   /** `url` holds the picture's bytes, or is its address where the leader may not read them. */
   z.object({ kind: z.literal('picture'), id, url: z.string(), width: size, height: size }),
   z.object({ kind: z.literal('asset'), url: z.string(), dataUrl: z.string() }),
+  z.object({ kind: z.literal('animation'), key: z.int(), shape: z.nullable(animation) }),
   /** Ends the parts that describe a document as it stood when the recording began. */
   z.object({ kind: z.literal('complete') }),
 ])

@@ -38,12 +38,3 @@ export function wrapXhrSend(
     return call && reachesServer(call) ? replacement(send, xhr, call) : send()
   })
 }
-
-export function toDataUrl(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader()
-    reader.onload = () => resolve(reader.result as string)
-    reader.onerror = () => reject(reader.error)
-    reader.readAsDataURL(blob)
-  })
-}

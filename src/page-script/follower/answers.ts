@@ -1,5 +1,6 @@
 // Answers a sealed follower's requests with what the leader got for the same ones.
 import type { Sent } from '@/lib/mirror/wire'
+import { bytesOf } from '@/page-script/common/data-urls'
 import { routeOf, type Call } from '@/page-script/common/requests'
 
 type Answer = Sent<'response'>['answer']
@@ -15,8 +16,7 @@ export interface Answers {
 }
 
 function blobOf({ dataUrl, contentType }: NonNullable<Answer>): Blob {
-  const bytes = atob(dataUrl.slice(dataUrl.indexOf(',') + 1))
-  return new Blob([Uint8Array.from(bytes, (byte) => byte.charCodeAt(0))], { type: contentType })
+  return new Blob([bytesOf(dataUrl)], { type: contentType })
 }
 
 const isSame = (a: Call, b: Call): boolean => a.method === b.method && a.url === b.url

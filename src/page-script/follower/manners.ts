@@ -42,7 +42,9 @@ export function stayPut(refused: () => void): void {
   for (const name of ['back', 'forward', 'go'] as const) {
     for (const owner of [History.prototype, history]) wrap(owner, name, refused)
   }
-  wrap(window, 'open', () => refused() ?? null)
+  // Only the presenter can answer these, and this view would go on as if they had cancelled.
+  for (const name of ['open', 'confirm', 'prompt'] as const)
+    wrap(window, name, () => refused() ?? null)
 }
 
 /** The browser refuses to capture a pointer that is not real. The leader has aimed its events already. */

@@ -1,10 +1,10 @@
 // Gives a live player or WebGL page the leader's responses, so that it need not ask the server again.
+import { toDataUrl } from '@/page-script/common/data-urls'
 import { ownPlayers } from '@/page-script/common/media'
 import {
   fetchCall,
   reachesServer,
   routeOf,
-  toDataUrl,
   wrapXhrSend,
   type Call,
 } from '@/page-script/common/requests'

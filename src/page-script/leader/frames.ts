@@ -36,7 +36,12 @@ export function linkFrames(leader: Leader, apply: (settings: LeaderSettings) => 
     }
   }
   addEventListener('message', hear, true)
-  if (leader.nested) tell(parent, { arrived: true })
+  if (leader.nested) {
+    const announce = (): void => tell(parent, { arrived: true })
+    announce()
+    // A message sent as a document starts can arrive with no sender.
+    addEventListener('DOMContentLoaded', announce)
+  }
 
   return {
     tellChildren() {

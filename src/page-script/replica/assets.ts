@@ -1,5 +1,6 @@
-// Puts the fonts and backgrounds that the leader sent in place of their addresses.
+// Puts the fonts, icon sheets and backgrounds that the leader sent in place of their addresses.
 import type { Part } from '@/lib/mirror/wire'
+import { bytesOf } from '@/page-script/common/data-urls'
 import { paced } from '@/page-script/common/time'
 
 const URL_VALUE = /url\("([^"#]+)[^"]*"\)/g
@@ -28,13 +29,38 @@ function stylesOf(root: Document | ShadowRoot): CSSStyleDeclaration[] {
 
 export class Assets {
   private readonly files = new Map<string, string>()
+  /** The SVG files among them. Null until one is needed as a sheet of icons. */
+  private readonly sheets = new Map<string, Document | null>()
   private document: Document | null = null
   private readonly replaceSoon = paced(() => this.replace())
 
   add({ url, dataUrl }: Part<'asset'>, document: Document): void {
-    this.files.set(url.split('#')[0]!, dataUrl)
+    this.files.set(url, dataUrl)
     this.document = document
     this.replaceSoon()
+    if (dataUrl.startsWith('data:image/svg')) this.sheets.set(url, null)
+    this.placeIcons(document)
+  }
+
+  /** `use` may not name another origin, so each icon is copied into the document. */
+  placeIcons(document: Document): void {
+    if (this.sheets.size === 0) return
+    for (const use of document.querySelectorAll<SVGUseElement>('use[*|href^="http"]')) {
+      const [url = '', id = ''] = use.href.baseVal.split('#')
+      const icon = this.sheetAt(url)?.getElementById(id)
+      if (!icon) continue
+      if (!document.getElementById(id)) document.head.append(document.importNode(icon, true))
+      use.setAttribute('href', `#${id}`)
+      use.removeAttribute('xlink:href')
+    }
+  }
+
+  private sheetAt(url: string): Document | null | undefined {
+    if (this.sheets.get(url) === null) {
+      const text = new TextDecoder().decode(bytesOf(this.files.get(url)!))
+      this.sheets.set(url, new DOMParser().parseFromString(text, 'image/svg+xml'))
+    }
+    return this.sheets.get(url)
   }
 
   private replace(): void {

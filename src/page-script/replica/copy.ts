@@ -7,6 +7,7 @@ import { isField, writeField } from '@/page-script/common/fields'
 import { scrollNode } from '@/page-script/common/paths'
 import { atMost, loadingStyles } from '@/page-script/common/time'
 import type { Point } from '@/types/geometry'
+import { Animations } from './animations'
 import { Assets } from './assets'
 import { Marks } from './marks'
 import { Pictures, type Viewing } from './pictures'
@@ -24,6 +25,7 @@ export class Copy {
   private readonly player: Replayer
   private readonly marks = new Marks()
   private readonly assets = new Assets()
+  private readonly animations = new Animations((id) => this.node(id))
   private readonly scrolls = new Map<number, Point>()
   private retired = false
 
@@ -67,6 +69,7 @@ export class Copy {
   apply(part: StreamPart): void {
     if (part.kind === 'dom') return this.change(part)
     if (part.kind === 'asset') return this.assets.add(part, this.document)
+    if (part.kind === 'animation') return this.animations.apply(part)
     if (part.kind === 'complete') return
     const node = this.node(part.id)
     if (part.kind === 'mark') return this.marks.move(part.mark, node)
@@ -93,9 +96,11 @@ export class Copy {
     await atMost(WHOLE_WITHIN_MS, fonts.status === 'loading' ? [...loading, fonts.ready] : loading)
     if (this.retired) return false
     this.scrollAgain()
-    // Entrances that the leader played long ago are not played again.
+    // Entrances that the leader has played already are not played again.
     for (const animation of this.document.getAnimations()) {
-      if (animation.effect?.getComputedTiming().endTime !== Infinity) animation.finish()
+      const ends = animation.effect?.getComputedTiming().endTime !== Infinity
+      if (ends && 'animationName' in animation && animation.playState === 'running')
+        animation.finish()
     }
     this.player.iframe.style.opacity = '1'
     this.previous?.retire()
@@ -115,6 +120,7 @@ export class Copy {
     // rrweb keeps every event for seeking, and holds a selection back for a frame that never comes.
     this.player['getCastFn']({ ...event, timestamp: 1 } as eventWithTime, true)()
     this.player['emitter'].emit('flush')
+    this.assets.placeIcons(this.document)
     if (event.type === EventType.FullSnapshot) {
       this.document.addEventListener('load', () => this.scrollAgain(), true)
     }

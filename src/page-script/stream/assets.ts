@@ -1,4 +1,4 @@
-// Streams the fonts and backgrounds that the page's styles have loaded from its own origin. A
+// Streams the fonts, icon sheets and backgrounds that the page has loaded from its own origin. A
 // replica has another origin, so it would be refused most fonts and anything behind a sign-in.
 import type { Leader } from '@/page-script/leader/types'
 import { cachedFile } from './bytes'
@@ -9,11 +9,12 @@ const FONT = /\.(woff2?|[ot]tf)([?#]|$)/i
 const STYLE_SHEET = /\.css([?#]|$)/i
 
 export function streamAssets(recording: Recording, leader: Leader): () => Promise<unknown> {
-  const urls = new Set<string>()
+  /** True for those that the output could not load for itself. */
+  const urls = new Map<string, boolean>()
 
-  async function send(url: string): Promise<void> {
-    // Only for the output is a font that was not cached worth asking for again.
-    const insists = FONT.test(url) && leader.settings.audience === 'output'
+  async function send([url, needed]: [string, boolean]): Promise<void> {
+    // Only for the output is a file that was not cached worth asking for again.
+    const insists = needed && leader.settings.audience === 'output'
     const cache = insists ? 'force-cache' : 'only-if-cached'
     if (!recording.isNews(document, `${cache} ${url}`, 'tried')) return
     const { run } = recording
@@ -26,8 +27,9 @@ export function streamAssets(recording: Recording, leader: Leader): () => Promis
   const sweep = (): Promise<unknown> => Promise.all([...urls].map(send))
   new PerformanceObserver((entries) => {
     for (const { name, initiatorType } of entries.getEntries() as PerformanceResourceTiming[]) {
-      const wanted = FONT.test(name) ? initiatorType !== 'fetch' : initiatorType === 'css'
-      if (wanted && !STYLE_SHEET.test(name) && urls.size < MAX_ASSETS) urls.add(name)
+      const needed = initiatorType === 'use' || (FONT.test(name) && initiatorType !== 'fetch')
+      const wanted = needed || (initiatorType === 'css' && !STYLE_SHEET.test(name))
+      if (wanted && urls.size < MAX_ASSETS) urls.set(name.split('#')[0]!, needed)
     }
   }).observe({ type: 'resource', buffered: true })
   recording.sweepOn([], sweep)

@@ -1,5 +1,5 @@
 // Gets the bytes of what the leader has already loaded or drawn, with no request of its own.
-import { toDataUrl } from '@/page-script/common/requests'
+import { toDataUrl } from '@/page-script/common/data-urls'
 import type { Size } from '@/types/geometry'
 
 const MAX_FILE_BYTES = 4_000_000

@@ -8,6 +8,7 @@ import { atMost } from '@/page-script/common/time'
 import type { Frames } from '@/page-script/leader/frames'
 import { holdsSecret, publicValue, secretFilter } from '@/page-script/leader/secrets'
 import type { Leader } from '@/page-script/leader/types'
+import { streamAnimations } from './animations'
 import { streamAssets } from './assets'
 import { streamImages } from './images'
 import { streamMotion } from './motion'
@@ -42,9 +43,8 @@ export function streamDocument(
   const recording = new Recording((part: StreamPart) =>
     leader.send({ type: 'stream', slot: slot!, part: stringify(part) }),
   )
-  const sweeps = [streamStates, streamImages, streamMotion, streamAssets].map((stream) =>
-    stream(recording, leader),
-  )
+  const streams = [streamStates, streamImages, streamMotion, streamAnimations, streamAssets]
+  const sweeps = streams.map((stream) => stream(recording, leader))
   /** A frame of the parent's own origin is never given one, since the parent records it. */
   let slot = leader.nested ? null : ''
   let stop: (() => void) | undefined
