@@ -20,7 +20,7 @@ export function describePageFailure(failure: PageFailure): string {
  * because such a page is usually a sign-in form or a challenge that the presenter has to pass.
  */
 export function statusFailure(status: number): PageFailure | null {
-  if (status === 404 || status === 410) return 'missing'
+  if ([204, 404, 410].includes(status)) return 'missing'
   return status >= 500 ? 'server' : null
 }
 

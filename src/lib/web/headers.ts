@@ -16,16 +16,42 @@ function withoutFrameAncestors(policies: string): string {
   return policies.replace(/(^|[;,])\s*frame-ancestors(?=[\s;,]|$)[^;,]*/gi, '$1')
 }
 
-/** Lifts a page's refusal to be framed, and leaves the rest of its policy in force. */
+/** The page script greets the app by a synchronous request. */
+function withSyncRequests(policy: string, separator: string): string {
+  return policy
+    .split(separator)
+    .filter((rule) => !/^\s*sync-xhr\b/i.test(rule))
+    .join(separator)
+}
+
+function lift(name: string, value: string): string {
+  switch (name.toLowerCase()) {
+    case 'content-security-policy':
+    case 'content-security-policy-report-only':
+      return withoutFrameAncestors(value)
+    case 'permissions-policy':
+      return withSyncRequests(value, ',')
+    case 'feature-policy':
+      return withSyncRequests(value, ';')
+    default:
+      return value
+  }
+}
+
+/** Lifts what keeps a page out of a view, and leaves the rest of its policies in force. */
 export function allowFraming(headers: Header[]): Header[] {
   return headers
     .filter(({ name }) => name.toLowerCase() !== 'x-frame-options')
-    .map(({ name, value = '' }) => ({
-      name,
-      value: /^content-security-policy(-report-only)?$/i.test(name)
-        ? withoutFrameAncestors(value)
-        : value,
-    }))
+    .map((header) =>
+      header.value ? { ...header, value: lift(header.name, header.value) } : header,
+    )
+}
+
+/** Some servers refuse a request that is for a frame. A view is a page's whole window. */
+export function asWholeWindow(headers: Header[]): Header[] {
+  return headers.map((header) =>
+    header.name.toLowerCase() === 'sec-fetch-dest' ? { ...header, value: 'document' } : header,
+  )
 }
 
 /** True for what a browser would save or hand to another viewer. */

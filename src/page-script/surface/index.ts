@@ -3,7 +3,7 @@ import { CARRIED, encodeOwn, type Command } from '@/lib/web/wire'
 import { tameDialogs } from './dialogs'
 import { frameTransport } from './frame-transport'
 import { watchGestures } from './gestures'
-import { guardFocus, hideScrollbars } from './manners'
+import { mindManners } from './manners'
 import { phoneTransport } from './phone-transport'
 import { reportState } from './state'
 import type { Connection, View } from './types'
@@ -33,10 +33,9 @@ export function connect(): Connection | null {
   view.on('props', ({ interactive }) => (view.interactive = interactive))
 
   const gestures = watchGestures()
-  hideScrollbars()
+  mindManners(view)
   tameDialogs(view, transport, gestures)
   openInPlace(transport, gestures)
-  guardFocus(view)
   transport.complete(view)
   if (!transport.nested) reportState(view)
 

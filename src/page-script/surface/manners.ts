@@ -2,9 +2,7 @@
 import type { View } from './types'
 
 /** An adopted sheet adds no node to the page, and no content security policy refuses it. */
-export function hideScrollbars(): void {
-  const sheet = new CSSStyleSheet()
-  sheet.replaceSync('* { scrollbar-width: none !important }')
+function adoptEverywhere(sheet: CSSStyleSheet): void {
   const adopt = (root: Document | ShadowRoot) => root.adoptedStyleSheets.push(sheet)
   adopt(document)
   // A page that assigns its own list of sheets drops this one.
@@ -18,13 +16,25 @@ export function hideScrollbars(): void {
   }
 }
 
-/** A focused field takes the keys that change slides, and on a phone raises the keyboard. */
-export function guardFocus(view: View): void {
-  for (const prototype of [HTMLElement.prototype, SVGElement.prototype]) {
-    const { focus } = prototype
-    prototype.focus = function (options) {
-      if (view.interactive || document.hasFocus()) focus.call(this, options)
-    }
+export function mindManners(view: View): void {
+  const sheet = new CSSStyleSheet()
+  let styled: boolean | undefined
+  // A focused field takes the keys that change slides, and on a phone raises the keyboard. Nothing
+  // inert can be focused, whether by script, by a label or by a dialog that opens.
+  function restyle(): void {
+    if (styled === view.interactive) return
+    styled = view.interactive
+    const inert = view.interactive ? '' : 'interactivity: inert !important'
+    sheet.replaceSync(`* { scrollbar-width: none !important; ${inert} }`)
+  }
+  restyle()
+  view.on('props', restyle)
+  adoptEverywhere(sheet)
+
+  // WebKit has no `interactivity`.
+  const { focus } = HTMLElement.prototype
+  HTMLElement.prototype.focus = function (options) {
+    if (view.interactive || document.hasFocus()) focus.call(this, options)
   }
   window.focus = () => {}
 }

@@ -1,7 +1,7 @@
 // The iframe of a view: it makes the frame, sends it to addresses, and judges what comes back.
 import { isWebAddress } from '@/lib/web/address'
 import { statusFailure } from '@/lib/web/failure'
-import { allowFraming, isFile, type Header } from '@/lib/web/headers'
+import { allowFraming, asWholeWindow, isFile, type Header } from '@/lib/web/headers'
 import type { Question } from '@/lib/web/signals'
 import type { Greeting } from '@/lib/web/wire'
 import { files } from '@/platform/files'
@@ -95,6 +95,10 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     this.applyProps()
   }
 
+  get interactive(): boolean {
+    return this.props.interactive
+  }
+
   get keepsCookies(): boolean {
     return !this.props.follower
   }
@@ -113,7 +117,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
   }
 
   sending(headers: Header[]): Header[] {
-    return this.crossing.trim(headers)
+    return asWholeWindow(this.crossing.trim(headers))
   }
 
   responded({

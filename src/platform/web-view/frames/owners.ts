@@ -12,8 +12,9 @@ export type Commit = chrome.webNavigation.WebNavigationTransitionCallbackDetails
 export type Request = chrome.webRequest.OnBeforeRequestDetails
 export type Response = chrome.webRequest.OnHeadersReceivedDetails
 
-/** A view, as the browser's events reach it. All but `asked` are about its top frame. */
+/** A view, as the browser's events reach it. Its methods, but for `asked`, are about its top frame. */
 export interface FrameOwner {
+  readonly interactive: boolean
   readonly keepsCookies: boolean
   /** The browser has named the frame, so its events can be told from any other's. */
   identified(frame: FrameId): void

@@ -41,7 +41,7 @@ function serveView(request: Request): Verdict {
     return { redirectUrl: `data:text/plain;charset=utf-8,${encodeURIComponent(poll(request))}` }
   }
   identifyFrame(request, request.url)
-  return { redirectUrl: 'about:blank' }
+  return STAY
 }
 
 function judgeRequest(request: Request): Verdict {
@@ -97,6 +97,12 @@ export function listenToFrames(): void {
     editResponse,
     { urls: SITES, types: ['sub_frame', 'xmlhttprequest'] },
     ['blocking', 'responseHeaders', 'extraHeaders'],
+  )
+  // The browser's password dialog must not open over the output, or for a slide that is not showing.
+  webRequest.onAuthRequired.addListener(
+    (request) => ({ cancel: enclosingOwner(request)?.interactive === false }),
+    { urls: SITES },
+    ['blocking'],
   )
   // The first comes before the browser's error page is drawn; only the second knows every cause.
   webRequest.onErrorOccurred.addListener(onError, frames)
