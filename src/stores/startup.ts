@@ -7,7 +7,7 @@ import { sweepStrayFiles } from '@/data/stored-files'
 import { describeError } from '@/lib/errors'
 import { becomeOnlyInstance } from '@/platform/instance'
 import { picker } from '@/platform/picker'
-import { resumeReading } from './import/pdf-reading'
+import { resumeReading } from './import/pdf-fill-in'
 import { reportFailure } from './toasts'
 
 export type Startup =

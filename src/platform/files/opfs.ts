@@ -27,6 +27,12 @@ export async function readBlob(path: string): Promise<File> {
 /** The content appears at once when the write ends; until then a new file is empty. */
 export async function writeBlob(path: string, blob: Blob): Promise<void> {
   const writable = await (await fileHandle(path, true)).createWritable()
-  await writable.write(blob)
+  try {
+    await writable.write(blob)
+  } catch (error) {
+    // An open writer would keep the file from being removed.
+    await Promise.allSettled([writable.abort()])
+    throw error
+  }
   await writable.close()
 }

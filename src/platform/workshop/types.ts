@@ -14,6 +14,8 @@ export interface RunningTool<Calls> {
   calls: Calls
   /** Frees all that the tool holds. Calls still under way reject. */
   close(): void
+  /** Also after it crashed or hung. */
+  isClosed(): boolean
 }
 
 /** The way to one running script. Messages sent before it has loaded wait for it. */

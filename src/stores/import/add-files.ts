@@ -1,6 +1,7 @@
 // The Editor's way in: pick files of one kind and import them.
 import { documents } from '@/platform/documents'
 import { picker } from '@/platform/picker'
+import { warmTool } from '@/platform/workshop/start-tool'
 import { reportFailure } from '@/stores/toasts'
 import type { Slide } from '@/types/deck'
 import type { Placement } from '@/types/routes'
@@ -20,9 +21,14 @@ const IMPORTERS: Record<SlideFileKind, Importer> = {
   video: importVideo,
 }
 
+/** The engines start while the user is still choosing. */
+function warmUp(): void {
+  documents.warm()
+  warmTool('pdf-reader')
+}
+
 export function addFiles(kind: SlideFileKind, placement: Placement): void {
-  // The engine starts while the user is still choosing.
-  if (kind === 'pdf') documents.warm()
+  if (kind === 'pdf') warmUp()
   picker
     .pick(kind, { multiple: true })
     .then((picked) => queueImports(picked, IMPORTERS[kind], placement))
@@ -31,7 +37,7 @@ export function addFiles(kind: SlideFileKind, placement: Placement): void {
 
 /** Picks the revision of the PDF behind `slide` and starts on it. False when none was picked. */
 export async function replacePdf(slide: Slide): Promise<boolean> {
-  documents.warm()
+  warmUp()
   const picked = await picker.pick('pdf')
   queueImports(picked, replacePdfOf(slide), { presentationId: slide.presentationId })
   return picked.length > 0

@@ -6,6 +6,7 @@ import { describeError } from '@/lib/errors'
 import { files } from '@/platform/files'
 import type { PickedFile } from '@/platform/files/types'
 import { picker } from '@/platform/picker'
+import { whenAborted } from './abort'
 import { endJob, updateJob, type ImportJob, type ImportNotice } from './state'
 import type { Importer, ImportTask } from './types'
 
@@ -29,7 +30,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   const { presentationId } = to
   const abort = new AbortController()
   const { signal } = abort
-  const aborted = new Promise<void>((resolve) => signal.addEventListener('abort', () => resolve()))
+  const aborted = whenAborted(signal)
   const madeFiles: string[] = []
   const sentences: string[] = []
   let addedIds: string[] = []

@@ -14,7 +14,7 @@ import { files } from '@/platform/files'
 import { openPdf } from '@/stores/pictures'
 import type { NotesSide } from '@/types/deck'
 import type { Size } from '@/types/geometry'
-import { withReader } from './pdf-reading'
+import { withReader } from './pdf-reader'
 import type { ImportTask } from './types'
 
 /** How many pages are looked at to tell which half holds the notes. */
@@ -74,9 +74,7 @@ export async function chooseNotesSide(
   const sample = pagesToSplit(sizes).slice(0, SAMPLED_PAGES)
   const [pageNumber] = sample
   if (!pageNumber) return 'none'
-  const suggested = await withReader(path, task.signal, (reader) =>
-    reader.findNotesSide(sample),
-  ).catch((): NotesSide => 'right')
+  const found = await withReader(path, task.signal, (reader) => reader.findNotesSide(sample))
   const page = { file: path, pageNumber, size: sizes[pageNumber - 1]! }
-  return task.ask((answer) => ({ kind: 'split', page, suggested, answer }))
+  return task.ask((answer) => ({ kind: 'split', page, suggested: found ?? 'right', answer }))
 }

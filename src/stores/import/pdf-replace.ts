@@ -15,7 +15,7 @@ import { withPdf } from '@/stores/pictures-documents'
 import type { NotesSide, Slide } from '@/types/deck'
 import { documentRow, drawPages, type AdmittedPdf } from './pdf'
 import { admitPdf, chooseNotesSide } from './pdf-open'
-import { readPage, withReader } from './pdf-reading'
+import { withReader } from './pdf-reader'
 import type { Importer, ImportTask } from './types'
 
 const FINGERPRINT_WIDTH = 64
@@ -41,7 +41,7 @@ function readPages(
     for (const [index, notesSide] of sides.entries()) {
       const pageNumber = index + 1
       task.progress(`Comparing page ${pageNumber} of ${name}`, index / sides.length)
-      const read = await readPage(reader, pageNumber, notesSide)
+      const read = await reader.readPage(pageNumber, notesSide)
       // A page with neither text nor a picture is matched by its position.
       const text = read?.text || (await fingerprint(path, pageNumber, notesSide).catch(() => ''))
       const details = { ...(read ?? UNREAD), text }

@@ -2,7 +2,7 @@
 import { repository } from '@/data/repository'
 import { isDoubleWide } from '@/lib/pdf/split'
 import type { NotesSide, Slide } from '@/types/deck'
-import { fillInSlides } from './pdf-reading'
+import { fillInSlides } from './pdf-fill-in'
 
 /** For all of that PDF's double-wide pages in the slide's deck. */
 export async function setNotesSide(

@@ -10,7 +10,7 @@ import { useShow } from '@/stores/show'
 import type { DocumentKind, NotesSide } from '@/types/deck'
 import type { Size } from '@/types/geometry'
 import { admitPdf, chooseNotesSide } from './pdf-open'
-import { fillInSlides } from './pdf-reading'
+import { fillInSlides } from './pdf-fill-in'
 import type { Importer, ImportTask, NewDocument } from './types'
 
 /** A PDF in app storage that has passed its checks. */

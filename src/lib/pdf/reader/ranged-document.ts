@@ -16,10 +16,24 @@ export type CharacterMaps = (name: string) => Promise<Uint8Array>
 
 /** A phone's own thread encodes each read, so none may be long. */
 const READ_BYTES = 256 * 1024
-/** pdf.js keeps all that it has read, pictures included, so past this the file is opened afresh. */
+/** pdf.js keeps all that it has read, so past this the file is opened afresh. */
 const KEPT_BYTES = 12 * 1024 * 1024
 /** One page, or the search for a damaged file's index, may not take more than this. */
 const MOST_BYTES = 96 * 1024 * 1024
+
+const IMAGE_START = /\/Subtype\s*\/Image\b(?:(?!endobj)[^]){0,2000}?>>\s*stream/g
+const END_OF_OBJECT = new TextEncoder().encode('endobj')
+
+/**
+ * pdf.js loads a whole image to learn that it holds no text, and images are most of a large file.
+ * With `stream` spelt `endobj`, an image ends at its dictionary and its bytes are never asked for.
+ */
+function withoutImages(bytes: Uint8Array): Uint8Array {
+  for (const { 0: start, index } of new TextDecoder('latin1').decode(bytes).matchAll(IMAGE_START)) {
+    bytes.set(END_OF_OBJECT, index + start.length - END_OF_OBJECT.length)
+  }
+  return bytes
+}
 
 interface Opening {
   pdf: Promise<PDFDocumentProxy>
@@ -41,7 +55,7 @@ function open(file: RangedFile, size: number, maps: CharacterMaps, password?: st
     for (let at = begin; at < end; at += READ_BYTES) {
       bytes.set(await file.read(at, Math.min(READ_BYTES, end - at)), at - begin)
     }
-    if (!closed) range.onDataRange(begin, bytes)
+    if (!closed) range.onDataRange(begin, withoutImages(bytes))
   }
 
   const range = new PDFDataRangeTransport(size, null)

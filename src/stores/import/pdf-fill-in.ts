@@ -1,41 +1,18 @@
 // Reads a stored PDF's titles, notes and links, and fills them into the slides that show it.
 import { repository } from '@/data/repository'
 import { pageFields } from '@/lib/pdf/slide-fields'
-import type { PageDetails, PdfReader } from '@/lib/pdf/types'
+import type { PageDetails } from '@/lib/pdf/types'
 import { describeFaults } from '@/lib/pdf/words'
-import { startTool } from '@/platform/workshop/start-tool'
-import { pdfPassword } from '@/stores/pictures'
 import { showToast } from '@/stores/toasts'
-import type { ImportedDocument, NotesSide, Slide } from '@/types/deck'
+import type { ImportedDocument, Slide } from '@/types/deck'
+import { whenAborted } from './abort'
+import { withReader } from './pdf-reader'
 
 /** Each write redraws the lists and a running show, so pages are saved in batches. */
 const BATCH_PAGES = 50
 
-export async function withReader<Result>(
-  path: string,
-  signal: AbortSignal | undefined,
-  work: (reader: PdfReader) => Promise<Result>,
-): Promise<Result> {
-  const { calls, close } = startTool<PdfReader>('pdf-reader', path)
-  signal?.addEventListener('abort', close)
-  if (signal?.aborted) close()
-  try {
-    // A reader that cannot open the file fails on each page, and is reported that way.
-    await Promise.allSettled([calls.open(await pdfPassword(path))])
-    return await work(calls)
-  } finally {
-    close()
-  }
-}
-
-/** Null where the page cannot be read, which spoils no other. */
-export function readPage(
-  reader: PdfReader,
-  pageNumber: number,
-  notesSide: NotesSide,
-): Promise<PageDetails | null> {
-  return reader.readPage(pageNumber, notesSide).catch(() => null)
-}
+/** Files are read one at a time, since each reader takes much memory. */
+let lastReading: Promise<unknown> = Promise.resolve()
 
 /** Two decks may show different halves of one page. */
 const viewOf = ({ pageNumber, pdf }: Slide): string => `${pageNumber} ${pdf!.notesSide}`
@@ -58,11 +35,7 @@ function saveBatch(
   })
 }
 
-/**
- * Fills in the document's slides in every deck, around the user's edits, and then marks it ready.
- * Running it again does no harm. Gives what the user should be told.
- */
-export async function fillInSlides(docId: string, signal?: AbortSignal): Promise<string[]> {
+async function readDocument(docId: string, signal?: AbortSignal): Promise<string[]> {
   const document = await repository.documents.get(docId)
   if (!document?.path) return []
   const slides = await repository.slides.ofDocument(docId)
@@ -74,7 +47,7 @@ export async function fillInSlides(docId: string, signal?: AbortSignal): Promise
     for (let start = 0; start < views.length; start += BATCH_PAGES) {
       const batch = new Map<string, PageDetails>()
       for (const [view, { pageNumber, pdf }] of views.slice(start, start + BATCH_PAGES)) {
-        const details = await readPage(reader, pageNumber!, pdf!.notesSide)
+        const details = await reader.readPage(pageNumber!, pdf!.notesSide)
         if (signal?.aborted) return []
         if (details) batch.set(view, details)
         else unread.push(pageNumber!)
@@ -84,6 +57,17 @@ export async function fillInSlides(docId: string, signal?: AbortSignal): Promise
     await repository.documents.setStatus(docId, 'ready')
     return describeFaults({ unread, cut })
   })
+}
+
+/**
+ * Fills in the document's slides in every deck, around the user's edits, and then marks it ready.
+ * Running it again does no harm. Gives what the user should be told.
+ */
+export function fillInSlides(docId: string, signal?: AbortSignal): Promise<string[]> {
+  const turn = signal ? Promise.race([lastReading, whenAborted(signal)]) : lastReading
+  const reading = turn.then(() => readDocument(docId, signal))
+  lastReading = Promise.allSettled([lastReading, reading])
+  return reading
 }
 
 /** Finishes the reading that an earlier run was killed in the middle of. */
