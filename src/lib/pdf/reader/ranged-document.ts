@@ -21,8 +21,9 @@ const KEPT_BYTES = 12 * 1024 * 1024
 /** One page, or the search for a damaged file's index, may not take more than this. */
 const MOST_BYTES = 96 * 1024 * 1024
 
-const IMAGE_START = /\/Subtype\s*\/Image\b(?:(?!endobj)[^]){0,2000}?>>\s*stream/g
-const END_OF_OBJECT = new TextEncoder().encode('endobj')
+const IMAGE_START = /\/Subtype\s*\/Image\b(?:(?!endobj)[^]){0,2000}?>>\s*stream[^]{3}/g
+/** The parser looks one token ahead, and must not go into the image's bytes for it. */
+const END_OF_OBJECT = new TextEncoder().encode('endobj 0 ')
 
 /**
  * pdf.js loads a whole image to learn that it holds no text, and images are most of a large file.
