@@ -6,6 +6,7 @@ import type { Part, StreamPart } from '@/lib/mirror/wire'
 import { isField, writeField } from '@/page-script/common/fields'
 import { scrollNode } from '@/page-script/common/paths'
 import { atMost, loadingStyles } from '@/page-script/common/time'
+import { wrap } from '@/page-script/common/wrap'
 import type { Point } from '@/types/geometry'
 import { Animations } from './animations'
 import { Assets } from './assets'
@@ -14,6 +15,10 @@ import { Pictures, type Viewing } from './pictures'
 
 const WHOLE_WITHIN_MS = 700
 const FILL = 'position: fixed; inset: 0; width: 100%; height: 100%; border: 0'
+/** rrweb knows only HTML and SVG, and would set a formula as a line of text. */
+const MATH_TAG =
+  /^(math|semantics|annotation|m([inos]|text|space|row|frac|sqrt|root|style|padded|phantom|sub|sup|subsup|under|over|underover|multiscripts|prescripts|table|t[rd]))$/
+const MATH_NAMESPACE = 'http://www.w3.org/1998/Math/MathML'
 const RULES = [
   // Offsets come from the leader, and nothing here may move them.
   '* { scrollbar-width: none !important; scroll-behavior: auto !important; overflow-anchor: none !important; scroll-snap-type: none !important }',
@@ -56,6 +61,9 @@ export class Copy {
     iframe.style.cssText = `${FILL}; opacity: 0`
     // A dialog that opens in it would otherwise take the keys that change slides.
     iframe.inert = true
+    wrap(this.document, 'createElement', (create, doc, [tag]) =>
+      MATH_TAG.test(tag) ? doc.createElementNS(MATH_NAMESPACE, tag) : create(),
+    )
   }
 
   node(id: number): Node | null {

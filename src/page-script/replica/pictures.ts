@@ -18,8 +18,6 @@ function spacer({ width, height }: Part<'picture'>): string {
 export class Pictures {
   readonly loading = new Set<Promise<void>>()
   private readonly newest = new WeakMap<Element, Part<'picture'>>()
-  /** A video cannot be drawn on, so it plays the stream of a canvas. */
-  private readonly screens = new WeakMap<Element, HTMLCanvasElement>()
   private readonly files = new Map<HTMLVideoElement, Part<'file'>>()
 
   constructor(
@@ -46,8 +44,7 @@ export class Pictures {
   play(video: HTMLVideoElement, file: Part<'file'>): void {
     if (this.viewing.offline || video.localName !== 'video') return
     if (file.url !== (this.files.get(video)?.url ?? '')) {
-      Object.assign(video, { srcObject: null, src: file.url, muted: true, playsInline: true })
-      this.screens.delete(video)
+      Object.assign(video, { src: file.url, muted: true, playsInline: true })
     }
     this.files.set(video, file)
     if (!this.playsItself(video)) return
@@ -65,7 +62,7 @@ export class Pictures {
   }
 
   private playsItself(video: HTMLVideoElement): boolean {
-    return !!this.files.get(video)?.url && !video.error && !video.srcObject
+    return !!this.files.get(video)?.url && !video.error
   }
 
   private draw(element: Element, image: HTMLImageElement, picture: Part<'picture'>): void {
@@ -79,24 +76,13 @@ export class Pictures {
       )
       return this.onResize()
     }
-    const canvas = this.canvasFor(element, picture)
-    const pen = canvas?.getContext('2d')
-    if (!canvas || !pen) return
-    pen.clearRect(0, 0, canvas.width, canvas.height)
-    pen.drawImage(image, 0, 0, canvas.width, canvas.height)
-  }
-
-  private canvasFor(element: Element, size: Part<'picture'>): HTMLCanvasElement | null {
-    if (element.localName === 'canvas') return element as HTMLCanvasElement
-    const video = element as HTMLVideoElement
-    if (element.localName !== 'video' || this.playsItself(video)) return null
-    const canvas = this.screens.get(video) ?? document.createElement('canvas')
-    Object.assign(canvas, { width: size.width, height: size.height })
-    if (!this.screens.has(video)) {
-      this.screens.set(video, canvas)
-      Object.assign(video, { srcObject: canvas.captureStream(), muted: true, playsInline: true })
-      Object.assign(video, { autoplay: true })
+    if (element.localName === 'canvas') {
+      const canvas = element as HTMLCanvasElement
+      const pen = canvas.getContext('2d')!
+      pen.clearRect(0, 0, canvas.width, canvas.height)
+      pen.drawImage(image, 0, 0, canvas.width, canvas.height)
+    } else if (!this.playsItself(element as HTMLVideoElement)) {
+      element.setAttribute('poster', picture.url)
     }
-    return canvas
   }
 }

@@ -1,5 +1,6 @@
 // Streams the fonts, icon sheets and backgrounds that the page has loaded from its own origin. A
 // replica has another origin, so it would be refused most fonts and anything behind a sign-in.
+import { findAll } from '@/page-script/common/roots'
 import type { Leader } from '@/page-script/leader/types'
 import { cachedFile } from './bytes'
 import type { Recording } from './recording'
@@ -24,12 +25,22 @@ export function streamAssets(recording: Recording, leader: Leader): () => Promis
     }
   }
 
-  const sweep = (): Promise<unknown> => Promise.all([...urls].map(send))
+  function note(url: string, needed: boolean): void {
+    const file = url.split('#')[0]!
+    if (urls.size < MAX_ASSETS) urls.set(file, needed || !!urls.get(file))
+  }
+
+  function sweep(): Promise<unknown> {
+    for (const { href, baseURI } of findAll<SVGUseElement>('use[*|href]:not([*|href^="#"])')) {
+      note(new URL(href.baseVal, baseURI).href, true)
+    }
+    return Promise.all([...urls].map(send))
+  }
+
   new PerformanceObserver((entries) => {
     for (const { name, initiatorType } of entries.getEntries() as PerformanceResourceTiming[]) {
-      const needed = initiatorType === 'use' || (FONT.test(name) && initiatorType !== 'fetch')
-      const wanted = needed || (initiatorType === 'css' && !STYLE_SHEET.test(name))
-      if (wanted && urls.size < MAX_ASSETS) urls.set(name.split('#')[0]!, needed)
+      const needed = FONT.test(name) && initiatorType !== 'fetch'
+      if (needed || (initiatorType === 'css' && !STYLE_SHEET.test(name))) note(name, needed)
     }
   }).observe({ type: 'resource', buffered: true })
   recording.sweepOn([], sweep)
