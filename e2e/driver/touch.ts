@@ -13,6 +13,11 @@ export interface Hand {
 
 const STEPS = 6
 
+/** The browser sends a touch to a frame or to what covers it by the picture that it last drew. */
+export async function painted(phone: Page): Promise<void> {
+  await phone.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } })
+}
+
 export async function handOn(phone: Page): Promise<Hand> {
   const session = await phone.context().newCDPSession(phone)
   let held: Point[] = []
@@ -33,17 +38,22 @@ export async function handOn(phone: Page): Promise<Hand> {
   }
 
   const hand: Hand = {
-    down: (...fingers) => send('touchStart', fingers),
+    async down(...fingers) {
+      await painted(phone)
+      await send('touchStart', fingers)
+    },
     up: () => send('touchEnd', []),
     async move(...to) {
       await Promise.all(steps(to).map((fingers) => send('touchMove', fingers)))
     },
     // Sent together, so that a slow machine does not make a hold of them.
     async tap(...fingers) {
-      await Promise.all([hand.down(...fingers), hand.up()])
+      await painted(phone)
+      await Promise.all([send('touchStart', fingers), hand.up()])
     },
     async drag(from, to) {
-      await Promise.all([hand.down(from), hand.move(to), hand.up()])
+      await painted(phone)
+      await Promise.all([send('touchStart', [from]), hand.move(to), hand.up()])
     },
   }
   return hand

@@ -1,5 +1,6 @@
 // Keys on the desktop, from the app's window and from the pages in it. The output window passes
 // its keys to the app's window.
+import { createStore } from 'zustand'
 import { ALIVE_EVERY_MS } from '@/page-script/input/messages'
 import { takeKey } from '@/page-script/input/take-key'
 import { onFrameMessage, want } from '@/platform/page-input/frames'
@@ -9,8 +10,9 @@ const MISSED_BEATS = 4
 /** A key that a busy page held for longer than this is no longer meant. */
 const STALE_MS = 3000
 
-let keySeen = false
-addEventListener('keydown', () => (keySeen = true), { capture: true, once: true })
+// A browser learns of a keyboard only when one of its keys is pressed.
+const keySeen = createStore(() => false)
+addEventListener('keydown', () => keySeen.setState(true), { capture: true, once: true })
 
 /** Keys go to the frame that has the focus, so a frame that stops answering has to lose it. */
 function reclaimFocusFromHungPages(): () => void {
@@ -60,11 +62,8 @@ export const keys: Keys = {
     }
   },
 
-  // A browser learns of a keyboard only when one of its keys is pressed.
   watchConnection(listener) {
-    const found = (): void => listener(true)
-    listener(keySeen)
-    addEventListener('keydown', found, { capture: true, once: true })
-    return () => removeEventListener('keydown', found, true)
+    listener(keySeen.getState())
+    return keySeen.subscribe((seen) => listener(seen))
   },
 }

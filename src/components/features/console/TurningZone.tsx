@@ -1,5 +1,5 @@
 // A part of the stage where a tap or a swipe belongs to the show and not to a page.
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import {
   GestureDetector,
@@ -22,6 +22,7 @@ interface Props extends Pick<ViewProps, 'onPointerMove'> {
 }
 
 export function TurningZone({ zone, twoFingers, onTap, onSwipe, ...view }: Props): ReactElement {
+  const from = useRef<Point>({ x: 0, y: 0 })
   const tap = useTapGesture({
     disableReanimated: true,
     maxDistance: space.medium,
@@ -35,8 +36,10 @@ export function TurningZone({ zone, twoFingers, onTap, onSwipe, ...view }: Props
     maxPointers: 1,
     activeOffsetX: [-space.medium, space.medium],
     simultaneousWith: twoFingers.gestures,
-    onDeactivate({ translationX, translationY, velocityX, canceled }) {
-      const turn = swipeTurn({ x: translationX, y: translationY }, velocityX)
+    // The library's own translation leaves out the way to activation, which may be most of a flick.
+    onBegin: ({ x, y }) => void (from.current = { x, y }),
+    onDeactivate({ x, y, velocityX, canceled }) {
+      const turn = swipeTurn({ x: x - from.current.x, y: y - from.current.y }, velocityX)
       if (turn && !canceled && !twoFingers.wereDown()) onSwipe(turn)
     },
   })
