@@ -11,6 +11,8 @@
       body,
       #root {
         height: 100%;
+        /* A sideways swipe turns a slide; the browser must not take it for Back. */
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;

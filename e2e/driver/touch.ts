@@ -14,8 +14,10 @@ export interface Hand {
 const STEPS = 6
 
 /** The browser sends a touch to a frame or to what covers it by the picture that it last drew. */
-export async function painted(phone: Page): Promise<void> {
-  await phone.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } })
+async function painted(phone: Page): Promise<void> {
+  await phone.evaluate(async () => {
+    for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame)
+  })
 }
 
 export async function handOn(phone: Page): Promise<Hand> {

@@ -7,10 +7,11 @@ import type { Rect, Size } from '@/types/geometry'
 const GAP = space.small
 const HEADER = 52
 const TOOLS = 52
+const LEAST_NOTES = 2 * size.target
 /** The strip of words above the next slide and the preview. */
 export const CAPTION = 24
 /** A screen lower than this has no room for a large next slide and an open preview. */
-const ROOMY_HEIGHT = 640
+const ROOMY_HEIGHT = 700
 
 export interface ConsoleLayout {
   header: Rect
@@ -69,14 +70,16 @@ const beside = (row: Rect, preview: number): Rect => ({ ...row, w: row.w - previ
 function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
   const cramped = area.h < Math.max(ROOMY_HEIGHT, area.w * 1.3)
   const tile = halfTile(area.w, aspect)
+  const [upNext, transport] = cramped ? [size.target, 56] : [tile.height, 76]
+  const others = HEADER + upNext + LEAST_NOTES + size.target + TOOLS + transport + 6 * GAP
   const rows = stack(area, {
     header: HEADER,
-    stage: Math.min(area.w / aspect, area.h * (cramped ? 0.3 : 0.38)),
-    next: cramped ? size.target : tile.height,
+    stage: Math.min(area.w / aspect, area.h * 0.38, area.h - others),
+    next: upNext,
     notes: 'rest',
     slideBar: bar,
     tools: TOOLS,
-    transport: cramped ? 56 : 76,
+    transport,
   })
   const next = beside(rows.next, cramped ? size.target : tile.width)
   return { ...rows, next, cramped, preview: atEndOf(rows.next, tile) }

@@ -2,7 +2,14 @@ import { expect, test } from 'vitest'
 import { clockText, parseTalkMinutes } from './words'
 
 test('the clock gains hours only when it needs them', () => {
-  expect([0, 59.9, 60, 3599, 3600, 36_061].map(clockText)).toEqual(['00:00', '00:59', '01:00', '59:59', '1:00:00', '10:01:01'])
+  expect([0, 59.9, 60, 3599, 3600, 36_061].map(clockText)).toEqual([
+    '00:00',
+    '00:59',
+    '01:00',
+    '59:59',
+    '1:00:00',
+    '10:01:01',
+  ])
 })
 
 test('a talk’s length is whole minutes, or none', () => {

@@ -7,7 +7,13 @@ test('the keys of the specification and of common clickers have their actions', 
   expect(new Set(actions('ArrowRight', 'ArrowDown', ' ', 'PageDown'))).toEqual(new Set(['next']))
   expect(new Set(actions('ArrowLeft', 'ArrowUp', 'PageUp'))).toEqual(new Set(['prev']))
   expect(new Set(actions('b', 'B', '.'))).toEqual(new Set(['blank']))
-  expect(actions('Home', 'End', 'F5', 'Escape', 'x')).toEqual(['first', 'last', 'none', 'close', 'none'])
+  expect(actions('Home', 'End', 'F5', 'Escape', 'x')).toEqual([
+    'first',
+    'last',
+    'none',
+    'close',
+    'none',
+  ])
 })
 
 test('no key has two actions, and none acts while it is held', () => {
@@ -16,7 +22,9 @@ test('no key has two actions, and none acts while it is held', () => {
 })
 
 test('in a text field only Page Up and Page Down change slides, and F5 still cannot reload', () => {
-  const turning = SHOW_KEYS.whileTyping.filter((key) => !['none', 'close'].includes(actions(key)[0]))
+  const turning = SHOW_KEYS.whileTyping.filter(
+    (key) => !['none', 'close'].includes(actions(key)[0]),
+  )
   expect(turning.sort()).toEqual(['PageDown', 'PageUp'])
   expect(SHOW_KEYS.whileTyping).toContain('F5')
 })

@@ -6,17 +6,30 @@ import { dragRect, lockFor, MIN_SIDE, reshapeRect, setMeasure, spanRect } from '
 const between = (min, max) => fc.double({ min, max, noNaN: true })
 const spread = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((n) => n / 1000)
 const point = fc.record({ x: spread(-0.5, 1.5), y: spread(-0.5, 1.5) })
-const source = fc.record({ width: fc.integer({ min: 1, max: 9000 }), height: fc.integer({ min: 1, max: 9000 }) })
-const lock = fc.option(source.map((size) => lockFor(16 / 9, size)), { freq: 2 })
+const source = fc.record({
+  width: fc.integer({ min: 1, max: 9000 }),
+  height: fc.integer({ min: 1, max: 9000 }),
+})
+const lock = fc.option(
+  source.map((size) => lockFor(16 / 9, size)),
+  { freq: 2 },
+)
 const reach = { x: 0.06, y: 0.1 }
 const edit = fc.oneof(
-  fc.tuple(point, point).map(([from, to]) => (rect, shape) => dragRect(rect, { from, to, reach }, shape)),
-  fc
-    .tuple(fc.constantFrom('x', 'y', 'w', 'h'), between(-10, 10))
-    .map(([measure, value]) => (rect, shape) => setMeasure(rect, measure, value, shape)),
+  fc.tuple(point, point).map(
+    ([from, to]) =>
+      (rect, shape) =>
+        dragRect(rect, { from, to, reach }, shape),
+  ),
+  fc.tuple(fc.constantFrom('x', 'y', 'w', 'h'), between(-10, 10)).map(
+    ([measure, value]) =>
+      (rect, shape) =>
+        setMeasure(rect, measure, value, shape),
+  ),
   fc.constant(reshapeRect),
 )
-const near = (rect) => Object.fromEntries(Object.entries(rect).map(([key, value]) => [key, expect.closeTo(value, 9)]))
+const near = (rect) =>
+  Object.fromEntries(Object.entries(rect).map(([key, value]) => [key, expect.closeTo(value, 9)]))
 
 test('after any edits a rectangle is inside, at least 5% each way, and of its locked shape', async () => {
   await fc.assert(
@@ -47,7 +60,8 @@ test('a locked crop fills the output, whatever the slide’s shape', async () =>
 
 test('a drag moves from inside, resizes from a corner and draws from outside', () => {
   const rect = { x: 0.2, y: 0.2, w: 0.4, h: 0.4 }
-  const dragged = ([x, y], to) => dragRect(rect, { from: { x, y }, to: { x: to[0], y: to[1] }, reach }, null)
+  const dragged = ([x, y], to) =>
+    dragRect(rect, { from: { x, y }, to: { x: to[0], y: to[1] }, reach }, null)
   expect(dragged([0.4, 0.4], [0.5, 2])).toEqual(near({ x: 0.3, y: 0.6, w: 0.4, h: 0.4 }))
   expect(dragged([0.22, 0.18], [0.12, 0.28])).toEqual(near({ x: 0.1, y: 0.3, w: 0.5, h: 0.3 }))
   expect(dragged([0.6, 0.6], [0.1, 0.1])).toEqual(near({ x: 0.1, y: 0.1, w: 0.1, h: 0.1 }))

@@ -2,7 +2,15 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { frameSize } from '@/lib/geometry/frame'
 import { contains } from '@/lib/geometry/rect'
-import { frameInArea, framePoint, pinchView, swipeTurn, tapTurn, turningZones, UNZOOMED } from './touch'
+import {
+  frameInArea,
+  framePoint,
+  pinchView,
+  swipeTurn,
+  tapTurn,
+  turningZones,
+  UNZOOMED,
+} from './touch'
 
 const side = fc.integer({ min: 200, max: 1400 })
 const area = fc.record({ width: side, height: side })
