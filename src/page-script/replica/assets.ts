@@ -49,8 +49,11 @@ export class Assets {
       const [url = '', id = ''] = use.href.baseVal.split('#')
       const icon = this.sheetAt(url)?.getElementById(id)
       if (!icon) continue
-      if (!document.getElementById(id)) document.head.append(document.importNode(icon, true))
-      use.setAttribute('href', `#${id}`)
+      const copyId = `mirror-icon-${id}`
+      if (!document.getElementById(copyId)) {
+        document.head.append(Object.assign(document.importNode(icon, true), { id: copyId }))
+      }
+      use.setAttribute('href', `#${copyId}`)
       use.removeAttribute('xlink:href')
     }
   }

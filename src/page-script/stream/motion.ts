@@ -39,13 +39,14 @@ function countDraws(): void {
 
 /** Changes whenever the picture may have. Null while there is none. */
 function versionOf(source: HTMLCanvasElement | HTMLVideoElement): string | null {
+  const unwatched = `at ${Math.floor(now() / UNWATCHED_MS)}`
   if (!('currentTime' in source)) {
-    const draws = drawCounts.get(source) ?? `at ${Math.floor(now() / UNWATCHED_MS)}`
-    return `${source.width} ${source.height} ${draws}`
+    return `${source.width} ${source.height} ${drawCounts.get(source) ?? unwatched}`
   }
   const showsPoster = source.poster !== '' && source.paused && source.currentTime === 0
   const blank = showsPoster || source.seeking || source.readyState < source.HAVE_CURRENT_DATA
-  return blank ? null : `${source.currentSrc} ${source.currentTime}`
+  // A first frame can be drawn only some time after it has loaded.
+  return blank ? null : `${source.currentSrc} ${source.currentTime || unwatched}`
 }
 
 export function streamMotion(recording: Recording, leader: Leader): () => Promise<unknown> {
