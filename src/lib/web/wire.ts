@@ -30,7 +30,7 @@ export function encodeOwn(message: Command | Signal): string {
 /** The phone's injected script leaves the greeting, and finds the inbox, under this global. */
 export const PHONE_GLOBAL = '__webPresentationView'
 
-/** On the desktop, the message by which a document hands over its port. */
+/** On the desktop, how a document begins the message that hands over its port, and the app's answer. */
 export const HELLO = 'web-presentation:hello'
 
 /** The event by which the desktop's page script reaches the content script that asks for it. */

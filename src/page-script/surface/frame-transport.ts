@@ -1,8 +1,9 @@
 // The line to the app in a desktop frame: a port for messages, and a relay for questions.
 import type { Question } from '@/lib/web/signals'
-import { HELLO, RELAY_EVENT, type Greeting } from '@/lib/web/wire'
+import { RELAY_EVENT, type Greeting } from '@/lib/web/wire'
 import { ownCookies } from './frame-cookies'
 import { ownHistory } from './frame-history'
+import { openLine } from './frame-line'
 import type { Transport } from './types'
 
 export type Ask = <T>(question: Question) => T | null
@@ -29,14 +30,10 @@ export function frameTransport(): Transport | null {
   const greeting: Greeting | null = carried ? JSON.parse(carried) : ask({ type: 'greet' })
   if (!greeting) return null
 
-  const { port1: port, port2 } = new MessageChannel()
-  const write = port.postMessage.bind(port)
-  top!.postMessage(HELLO, appOrigin, [port2])
   return {
     ...greeting,
     nested,
-    write,
-    listen: (listener) => void (port.onmessage = ({ data }) => listener(data)),
+    ...openLine(appOrigin),
     dialog: (text, input) => ask({ type: 'dialog', text, input }),
     open: (url) => (nested ? void ask({ type: 'open', url }) : location.assign(url)),
     complete(view) {

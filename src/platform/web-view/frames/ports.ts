@@ -29,17 +29,24 @@ function pathOf(frame: Window | null, root: Window | null): number[] | null {
 export function openPorts(element: HTMLIFrameElement, listeners: PortListeners): Ports {
   const host = element.ownerDocument.defaultView!
   const ports = new Map<Window, MessagePort>()
+  /** A document repeats its hello until it is answered. */
+  const hellos = new WeakMap<MessagePort, string>()
   const nameOf = (frame: Window) => pathOf(frame, element.contentWindow)?.join('.')
 
   function onMessage({ source, data, ports: [port] }: MessageEvent): void {
     const sender = source as Window | null
-    if (data !== HELLO || !port || !sender || nameOf(sender) === undefined) return
+    const isHello = typeof data === 'string' && data.startsWith(HELLO)
+    if (!isHello || !port || !sender || nameOf(sender) === undefined) return
+    const known = ports.get(sender)
+    if (known && hellos.get(known) === data) return port.close()
     for (const [frame, old] of ports) {
       if (frame !== sender && !frame.closed) continue
       old.close()
       ports.delete(frame)
     }
     ports.set(sender, port)
+    hellos.set(port, data)
+    port.postMessage(HELLO)
     port.onmessage = (event) => {
       const name = nameOf(sender)
       if (name !== undefined) listeners.onWire(event.data, name)
