@@ -14,10 +14,13 @@ import { importFile, pickFiles } from './driver/import'
 import { makeImage, makeVideo } from './driver/make-media'
 import { makePdf, temporaryFile } from './driver/make-pdf'
 import { endShow, openTools, position } from './driver/show'
+import { handOn } from './driver/touch'
 import { addWebSlide, browseTo } from './driver/web'
 import { expect, test } from './fixtures'
 
 const notes = (phone: Page) => phone.getByRole('textbox', { name: 'Notes' })
+
+test.use({ appOptions: { touch: true } })
 
 test.beforeEach(async ({ app: { phone } }) => {
   await createDeck(phone)
@@ -121,7 +124,7 @@ test('the output format is kept', async ({ app: { phone } }) => {
   await expect(phone.getByRole('radio', { checked: true })).toHaveText(['4:3', 'Fill'])
 })
 
-test('a long deck shows what was just added, and keeps its place behind a slide', async ({
+test('a long deck shows what was just added, keeps its place, and scrolls by finger', async ({
   app: { phone },
 }) => {
   await importFile(phone, await makePdf(20))
@@ -130,6 +133,9 @@ test('a long deck shows what was just added, and keeps its place behind a slide'
   await slideRow(phone, 25).click()
   await goBack(phone)
   await expect(slideRow(phone, 25)).toBeInViewport()
+
+  await (await handOn(phone)).drag({ x: 220, y: 200 }, { x: 220, y: 600 })
+  await expect(slideRow(phone, 25)).not.toBeInViewport()
 })
 
 test('loop and advance at end exclude each other, and nothing plays on Slide Detail', async ({

@@ -25,6 +25,13 @@
         scrollbar-width: thin;
         scrollbar-color: #8c8372 transparent;
       }
+      /* The drag library bars a finger from scrolling its whole list; only a row's grip should. */
+      #slide-list {
+        touch-action: pan-y !important;
+      }
+      #slide-list [id^='grip-'] {
+        touch-action: none;
+      }
       /* Notes grow with their text, as they do on a phone. */
       #root textarea {
         field-sizing: content;

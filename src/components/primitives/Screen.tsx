@@ -48,15 +48,16 @@ export function Screen({ title, scroll, figure, wide, footer, children }: Props)
                 {figure}
               </ScrollView>
             )}
-            <KeyboardAwareScrollView
-              bottomOffset={footerHeight + space.large}
-              keyboardShouldPersistTaps="handled"
-              style={styles.fill}
-              contentContainerStyle={[styles.form, column]}
-            >
-              {!beside && figure}
-              {children}
-            </KeyboardAwareScrollView>
+            <View style={styles.fill}>
+              <KeyboardAwareScrollView
+                bottomOffset={footerHeight + space.large}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.form, column]}
+              >
+                {!beside && figure}
+                {children}
+              </KeyboardAwareScrollView>
+            </View>
           </View>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>

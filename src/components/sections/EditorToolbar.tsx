@@ -7,7 +7,9 @@ import { Glyph, type GlyphName } from '@/components/primitives/Glyph'
 import { MenuSheet } from '@/components/primitives/MenuSheet'
 import { Tappable, type TappableProps } from '@/components/primitives/Tappable'
 import { Type } from '@/components/primitives/Type'
+import { repository } from '@/data/repository'
 import { useSheet } from '@/hooks/useSheet'
+import { reportFailure } from '@/stores/toasts'
 import { radius, size, space } from '@/tokens/theme'
 import type { Presentation } from '@/types/deck'
 
@@ -16,12 +18,14 @@ export function EditorToolbar({ deck }: { deck: Presentation }): ReactElement {
   const [sheet, openSheet] = useSheet()
   const { id: presentationId, slideIds } = deck
   const empty = slideIds.length === 0
-  const resumeIndex = Math.min(deck.lastSlideIndex, slideIds.length - 1)
 
   const start = (index: number, rehearse = false): void =>
     navigation.navigate('Present', { presentationId, index, rehearse })
 
-  function present(): void {
+  async function present(): Promise<void> {
+    // Read afresh, since a show that has just ended may still be saving its place.
+    const saved = await repository.presentations.get(presentationId)
+    const resumeIndex = Math.min(saved?.lastSlideIndex ?? 0, slideIds.length - 1)
     if (resumeIndex === 0) return start(0)
     openSheet((close) => (
       <MenuSheet
@@ -61,7 +65,7 @@ export function EditorToolbar({ deck }: { deck: Presentation }): ReactElement {
         label="Present"
         icon="play"
         disabled={empty}
-        onPress={present}
+        onPress={() => present().catch(reportFailure('The show could not start'))}
         style={styles.present}
       />
       {sheet}

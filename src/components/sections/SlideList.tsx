@@ -1,7 +1,8 @@
 // The Editor's slides in order: open one, drag one, or use its menu.
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useEffect, useRef, type ReactElement } from 'react'
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react'
 import type { FlatList } from 'react-native'
+import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 import { AddSlideSheet } from '@/components/features/deck/AddSlideSheet'
 import { useCardList } from '@/components/features/deck/Card'
@@ -13,12 +14,19 @@ import { useSheet } from '@/hooks/useSheet'
 import { slideName } from '@/lib/deck/words'
 import type { Presentation, Slide } from '@/types/deck'
 
+/** The list's own gesture would take a sideways swipe that is meant to go back. */
+function verticalPan(): PanGesture {
+  // The list uses the builder API, whose type has lost its name to the hook's in gesture-handler 3.
+  return Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]) as unknown as PanGesture
+}
+
 export function SlideList({ deck }: { deck: Presentation }): ReactElement {
   const navigation = useNavigation()
   const list = useCardList()
   const [sheet, openSheet] = useSheet()
   const { id: presentationId, slideIds } = deck
 
+  const [pan] = useState(verticalPan)
   const scroller = useRef<FlatList<string>>(null)
   const listed = useRef(slideIds)
   // A slide added to a long deck would otherwise land out of sight.
@@ -79,6 +87,8 @@ export function SlideList({ deck }: { deck: Presentation }): ReactElement {
       <ReorderableList
         {...list}
         ref={scroller}
+        id="slide-list"
+        panGesture={pan}
         testID="slides"
         shouldUpdateActiveItem
         data={slideIds}

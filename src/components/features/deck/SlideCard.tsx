@@ -42,6 +42,7 @@ export const SlideCard = memo(function SlideCard({
           aria-hidden
           tabIndex={-1}
           hitSlop={space.small}
+          id={`grip-${id}`}
           onPressIn={drag}
           style={styles.rail}
         >
