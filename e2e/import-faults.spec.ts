@@ -1,6 +1,5 @@
 import fs from 'node:fs'
 import {
-  button,
   createDeck,
   deckMenu,
   choose,
@@ -8,6 +7,7 @@ import {
   openDeck,
   setNotes,
   slideCount,
+  slideRow,
 } from './driver/deck'
 import { importFile, importJobs, importMessages, startImport } from './driver/import'
 import { makePdf, numberedPdf, readPageNumber, temporaryFile } from './driver/make-pdf'
@@ -34,7 +34,7 @@ async function stalledImport(phone) {
     }
   })
   await startImport(phone, await makePdf(3))
-  await expect(button(phone, 'Slide 3: deck, page 3')).toBeVisible()
+  await expect(slideRow(phone, 3)).toContainText('deck, page 3')
 }
 
 test('each bad file is refused with its cause, and changes nothing', async ({ app: { phone } }) => {
@@ -104,10 +104,10 @@ test('deleting the deck ends its import', async ({ app: { phone } }) => {
 test('a killed import is finished at the next start, around what was typed', async ({ app }) => {
   await stalledImport(app.phone)
   await setNotes(app.phone, 2, 'Typed meanwhile')
-  await expect(button(app.phone, 'Slide 2: deck, page 2')).toContainText('Typed meanwhile')
+  await expect(slideRow(app.phone, 2)).toContainText('Typed meanwhile')
 
   const phone = await killAndRestart(app)
   await openDeck(phone, 'Talk')
-  await expect(button(phone, 'Slide 3: Page 3')).toBeVisible()
+  await expect(slideRow(phone, 3)).toContainText('Page 3')
   expect((await readDeck(phone))[1]).toMatchObject({ title: 'Page 2', notes: 'Typed meanwhile' })
 })
