@@ -62,7 +62,10 @@ test('keys work from a page and its frames, type in its fields, and cannot be fo
     '/': `<body style="margin:0">
       <input style="width:100%;height:30vh">
       <iframe src="${inner.url.replace('127.0.0.1', 'localhost')}" style="width:100%;height:30vh"></iframe>
-      <script>addEventListener('keydown', (event) => event.stopImmediatePropagation(), true)</script>`,
+      <script>
+        heard = []
+        addEventListener('keydown', (event) => (heard.push(event.key), event.stopImmediatePropagation()), true)
+      </script>`,
   })
   await createDeck(phone)
   await addWebSlide(phone, site.url)
@@ -102,10 +105,19 @@ test('keys work from a page and its frames, type in its fields, and cannot be fo
   await expect(page.locator('input')).toHaveValue('b. glt')
   await expectTurnAndBack('PageDown')
 
+  await test.step('a page always hears Esc, and the arrows too when it is given them', async () => {
+    await button(phone, 'Keys to page').click()
+    await focusPage(0.85, page.locator('body'))
+    await page.locator('body').evaluate(() => (heard.length = 0))
+    for (const key of ['ArrowRight', 'Escape']) await phone.keyboard.press(key)
+    expect(await page.locator('body').evaluate(() => heard)).toEqual(['ArrowRight', 'Escape'])
+    await expectTurnAndBack('PageDown')
+  })
+
   await test.step('the keypad types where a phone hides its keyboard', async () => {
     await focusPage(0.15, page.locator('input'))
     await page.locator('input').clear()
-    await button(phone, 'Keys').click()
+    await button(phone, 'Type').click()
     for (const key of ['Shift', 'H', 'i', 'x', 'Backspace', '123', '!', 'Hide keys']) {
       await button(phone, key).click()
     }

@@ -3,7 +3,14 @@ import { useEffect } from 'react'
 import { isShowAction, keyAction, keyEvent, SHOW_KEYS } from '@/lib/input/keys'
 import { keys } from '@/platform/keys'
 import type { KeyPress } from '@/platform/keys/types'
-import { closePanel, hideBar, stopDrawing, toggleLaser, togglePanel } from '@/stores/console'
+import {
+  closePanel,
+  hideBar,
+  stopDrawing,
+  toggleLaser,
+  togglePanel,
+  useConsole,
+} from '@/stores/console'
 import { stopController } from '@/stores/controller'
 import { pageStatus, usePages } from '@/stores/pages'
 import { dispatch } from '@/stores/show'
@@ -28,5 +35,7 @@ export function useShowKeys(pageId: string | null): void {
   const typing = usePages(
     (pages) => !keys.seesPageFields && pageId !== null && pageStatus(pageId, pages).typing,
   )
-  useEffect(() => keys.capture(typing ? TYPING_KEYS : SHOW_KEYS, onKey), [typing])
+  const keysToPage = useConsole((state) => state.keysToPage)
+  const claim = typing || keysToPage ? TYPING_KEYS : SHOW_KEYS
+  useEffect(() => keys.capture(claim, onKey), [claim])
 }

@@ -8,6 +8,8 @@ interface ConsoleState {
   panel: Panel | null
   /** The next drag on the slide draws a highlight. */
   drawing: boolean
+  /** The page gets every key but those that work in a text field, as a map or a player needs. */
+  keysToPage: boolean
   /** A single screen shows its bar of buttons and hints. */
   bar: boolean
   /** An index into the sizes of the notes. It lasts from show to show. */
@@ -17,6 +19,7 @@ interface ConsoleState {
 export const useConsole = create<ConsoleState>(() => ({
   panel: null,
   drawing: false,
+  keysToPage: false,
   bar: false,
   notesStep: 0,
 }))
@@ -55,7 +58,7 @@ export function onMouseMove(): void {
 /** Puts away what was for the slide that has just gone. */
 export function leaveSlide(): void {
   hideBar()
-  stopDrawing()
+  useConsole.setState({ drawing: false, keysToPage: false })
   if (useConsole.getState().panel === 'keypad') closePanel()
 }
 

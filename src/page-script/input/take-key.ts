@@ -14,7 +14,7 @@ function isTyping(): boolean {
   const element = focusedElement()
   if (element instanceof HTMLInputElement) return !NOT_TEXT.test(element.type) && !element.readOnly
   if (element instanceof HTMLTextAreaElement) return !element.readOnly
-  if (element instanceof HTMLSelectElement) return element.matches(':open')
+  if (element instanceof HTMLSelectElement) return true
   // A canvas editor takes its text through an EditContext.
   if (element && 'editContext' in element && element.editContext) return true
   return element instanceof HTMLElement && element.isContentEditable
@@ -26,6 +26,8 @@ export function takeKey(event: KeyboardEvent, claim: Wants['keys']): boolean {
   // Autofill sends key events that have no key.
   const key = plainKey(event.key ?? '')
   if (!(isTyping() ? claim.whileTyping : claim.keys).includes(key)) return false
+  // A page's own menus and dialogs close by Esc, and it changes no slide, so both may have it.
+  if (key === 'Escape') return true
   event.preventDefault()
   event.stopImmediatePropagation()
   return true

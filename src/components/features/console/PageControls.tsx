@@ -8,7 +8,7 @@ import { ToolButton } from './ToolButton'
 
 export function PageControls({ show, pageId }: { show: Show; pageId: string }): ReactElement {
   const { canGoBack } = usePage(pageId)
-  const keypadOpen = useConsole((state) => state.panel === 'keypad')
+  const { panel, keysToPage } = useConsole()
   return (
     <>
       <ToolButton
@@ -19,7 +19,18 @@ export function PageControls({ show, pageId }: { show: Show; pageId: string }): 
       />
       <ToolButton label="Reload" icon="rotate-cw" onPress={() => page(pageId).reload()} />
       <ToolButton label="Reset" icon="home" onPress={() => dispatch({ action: 'reset' })} />
-      <ToolButton label="Keys" icon="type" on={keypadOpen} onPress={() => togglePanel('keypad')} />
+      <ToolButton
+        label="Keys to page"
+        icon="move"
+        on={keysToPage}
+        onPress={() => useConsole.setState({ keysToPage: !keysToPage })}
+      />
+      <ToolButton
+        label="Type"
+        icon="type"
+        on={panel === 'keypad'}
+        onPress={() => togglePanel('keypad')}
+      />
     </>
   )
 }
