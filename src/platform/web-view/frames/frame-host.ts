@@ -145,6 +145,11 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     this.document = { id: documentId, origin: originOf(url) }
   }
 
+  /** Watched from here, a page that hangs before it has handed its port over is noticed too. */
+  greeted(): void {
+    this.link.watch()
+  }
+
   ended(documentId: string): void {
     // A document that navigated is soon followed by another. One that crashed is not, nor one that
     // went to an address that is no web page, such as `about:blank`.

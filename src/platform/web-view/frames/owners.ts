@@ -23,6 +23,8 @@ export interface FrameOwner {
   sending(headers: Header[]): Header[]
   responded(response: Response): chrome.webRequest.BlockingResponse
   committed(commit: Commit): void
+  /** The page script has started. */
+  greeted(): void
   failed(url: string, error: string): void
   /** A document has gone, by navigation or by a crash. */
   ended(documentId: string): void

@@ -18,6 +18,7 @@ const isSite = (url: string) => isWebAddress(url) && !url.startsWith(`${VIEW_ORI
 
 async function reply(request: Request): Promise<unknown> {
   const question = readQuestion(new TextDecoder().decode(request.requestBody?.raw?.[0]?.bytes))
+  if (question?.type === 'greet') ownerOf(request)?.greeted()
   return question && enclosingOwner(request)?.asked(question, request.initiator ?? '')
 }
 
