@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { asNote, asTitle, mendEncoding, shorten } from './text'
+import { mendEncoding } from './reader/encoding'
+import { asNote, asTitle, shorten } from './text'
 import { pageList } from './words'
 
 test.each(['café', 'Größe: 12 °C', '“quoted” – and • more…', 'Ã alone', '日本語', 'naïve ﬁ'])(

@@ -54,7 +54,8 @@ export const workshop: Workshop = {
           key={key}
           ref={(mounted) => void (view = mounted)}
           source={PAGE}
-          injectedJavaScript={`${script}; true`}
+          // Android may inject it more than once.
+          injectedJavaScript={`window.receiveFromApp || function () {${script}\n}(); true`}
           originWhitelist={['*']}
           onShouldStartLoadWithRequest={({ url }) => url === ORIGIN || url === 'about:blank'}
           onMessage={(event) => receive(event.nativeEvent.data)}

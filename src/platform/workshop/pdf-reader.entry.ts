@@ -1,4 +1,7 @@
 // The tool that reads a PDF's titles, notes and links.
+// pdf.js brings its own polyfills, but not these two, which iOS has only from 17.4.
+import 'core-js/actual/array-buffer/transfer-to-fixed-length'
+import 'core-js/actual/promise/with-resolvers'
 import { createPdfReader } from '@/lib/pdf/reader/create-reader'
 import { serveTool } from './serve-tool'
 

@@ -198,3 +198,22 @@ test('an edit and a duplicate made at any step get the titles, around the edit',
   }
   expect(await atEveryStep(STARTS[0].start, editAndDuplicate, compare)).toEqual(['axy!b', 'axyzb'])
 })
+
+test('Cancel at any step never takes away a note that was typed before it', async () => {
+  let typed
+  async function typeAndCancel(app, deck) {
+    typed = await app.repository.transaction(async ({ slides }) => {
+      const slide = (await slides.list(deck)).find(({ pageNumber }) => pageNumber === 3)
+      if (slide) await slides.update(slide.id, { notes: 'Mine' })
+      return slide
+    })
+    app.cancelImports(deck)
+  }
+  async function expectNote(app) {
+    if (typed)
+      expect(await app.repository.slides.getMany([typed.id])).toMatchObject([{ notes: 'Mine' }])
+    typed = undefined
+    return app
+  }
+  expect(await atEveryStep(STARTS[0].start, typeAndCancel, expectNote)).toEqual(['ab', 'axyzb'])
+})

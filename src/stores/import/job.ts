@@ -9,6 +9,7 @@ import { picker } from '@/platform/picker'
 import { whenAborted } from './abort'
 import { endJob, updateJob, type ImportJob, type ImportNotice } from './state'
 import type { Importer, ImportTask } from './types'
+import { areWorkedOn } from './worked-on'
 
 /** Where the files that were picked together go. */
 export interface Destination {
@@ -22,6 +23,8 @@ export interface PreparedJob {
   /** Waits for `turn`, and resolves when the next file may start. It never rejects. */
   run(turn: Promise<void>): Promise<void>
 }
+
+const KEPT = 'The import was not cancelled, because you have already edited its slides.'
 
 let lastId = 0
 
@@ -37,9 +40,11 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   let hasCommitted = false
   let passTurn = (): void => {}
 
-  function cancel(): void {
-    updateJob(id, { progress: { label: 'Cancelling…', share: 0 }, question: null, cancel: null })
-    abort.abort()
+  async function cancel(): Promise<void> {
+    updateJob(id, { question: null, cancel: null })
+    const keep = addedIds.length > 0 && (await areWorkedOn(addedIds).catch(() => true))
+    if (keep) task.notify(KEPT)
+    else abort.abort()
   }
 
   function stopIfCancelled(): void {
@@ -48,7 +53,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
 
   async function write<Result>(change: (tables: Tables) => Promise<Result>): Promise<Result> {
     const result = await repository.transaction(async (tables) => {
-      if (!(await tables.presentations.get(presentationId))) cancel()
+      if (!(await tables.presentations.get(presentationId))) abort.abort()
       stopIfCancelled()
       return change(tables)
     })

@@ -1,6 +1,6 @@
 // Replace PDF: the revised file takes the old one's place in one deck, in one transaction.
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
 import { fromByteArray } from 'base64-js'
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
 import { repository } from '@/data/repository'
 import { cacheFolder } from '@/data/stored-files'
 import type { Tables } from '@/data/types'
@@ -91,14 +91,15 @@ export function replacePdfOf(slide: Slide): Importer {
     const path = await task.copyIn('pdf')
     const sizes = await admitPdf(path, task)
     const old = await repository.documents.get(slide.docId!)
-    const oldSide = slide.pdf!.notesSide
-    const notesSide = isDoubleWide(slide.size!) ? oldSide : await chooseNotesSide(path, sizes, task)
+    const deck = await repository.slides.list(slide.presentationId)
+    const siblings = deck.filter(({ docId }) => docId === slide.docId)
+    const oldSide = siblings.find(({ size }) => isDoubleWide(size!))?.pdf?.notesSide
+    const notesSide = oldSide ?? (await chooseNotesSide(path, sizes, task))
     const pdf: AdmittedPdf = { path, name: file.name, kind: 'pdf', sizes, notesSide }
 
-    const siblings = await repository.slides.ofDocument(slide.docId!)
     const oldSides = Array.from({ length: old?.pageCount ?? 0 }, (_, index) => {
-      const size = siblings.find(({ pageNumber }) => pageNumber === index + 1)?.size
-      return size ? sideFor(size, oldSide) : oldSide
+      const shown = siblings.find(({ pageNumber }) => pageNumber === index + 1)
+      return shown?.pdf?.notesSide ?? oldSide ?? 'none'
     })
     const oldFile = { path: slide.sourceRef, name: 'the old PDF' }
     const oldTexts = (await readPages(oldFile, oldSides, task)).map((page) => page.details.text)

@@ -1,8 +1,7 @@
 // The PDF importer. The slides go in as soon as the file opens; pictures and words follow.
-import { repository } from '@/data/repository'
 import type { NewSlide } from '@/data/types'
 import { pagePicture } from '@/lib/deck/picture'
-import { isEdited, pageFields, UNREAD, UNWRITTEN } from '@/lib/pdf/slide-fields'
+import { pageFields, UNREAD, UNWRITTEN } from '@/lib/pdf/slide-fields'
 import { sideFor } from '@/lib/pdf/split'
 import { describeFaults } from '@/lib/pdf/words'
 import { renderPages } from '@/stores/pictures'
@@ -12,6 +11,7 @@ import type { Size } from '@/types/geometry'
 import { admitPdf, chooseNotesSide } from './pdf-open'
 import { fillInSlides } from './pdf-fill-in'
 import type { Importer, ImportTask, NewDocument } from './types'
+import { areWorkedOn } from './worked-on'
 
 /** A PDF in app storage that has passed its checks. */
 export interface AdmittedPdf {
@@ -49,13 +49,6 @@ export async function drawPages(
   describeFaults({ undrawn }).forEach(task.notify)
 }
 
-/** Slides that are on stage, or that the user has worked on, are not the import's to take back. */
-async function areInUse(slideIds: readonly string[]): Promise<boolean> {
-  const slides = await repository.slides.getMany(slideIds)
-  const worked = slides.some((slide) => isEdited(slide) || slide.presets.length > 0)
-  return worked || useShow.getState().show !== null
-}
-
 /** For a PDF that is already at a path from `task.newFile`, such as one printed from a deck. */
 export async function importStoredPdf(
   path: string,
@@ -91,7 +84,8 @@ export async function importStoredPdf(
     (outcome) => outcome.status === 'rejected',
   )
   if (!failure) return
-  if (!(await areInUse(slideIds))) await task.removeSlides()
+  // A full disk changes nothing, unless the slides are on stage or hold the user's work.
+  if (!useShow.getState().show && !(await areWorkedOn(slideIds))) await task.removeSlides()
   throw failure.reason
 }
 

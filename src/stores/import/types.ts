@@ -20,7 +20,7 @@ export interface ImportTask {
   ask<Answer>(question: (answer: (value: Answer) => void) => Question): Promise<Answer>
   /**
    * Adds all the file's slides, and their document, in one transaction; call it once. The next
-   * file may then start. A later Cancel takes the slides out again; a later failure does not.
+   * file may then start. A later Cancel takes unedited slides out again; a later failure does not.
    */
   addSlides(
     slides: readonly NewSlide[],

@@ -1,11 +1,12 @@
 // A page's notes and links, both of which are annotations.
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
 import { intersect, WHOLE } from '@/lib/geometry/rect'
-import { asNote, mendEncoding } from '@/lib/pdf/text'
+import { asNote } from '@/lib/pdf/text'
 import { isWebAddress } from '@/lib/web/address'
 import type { PageLink } from '@/types/deck'
 import type { Rect } from '@/types/geometry'
 import { pageOf, type Destination } from './destinations'
+import { mendEncoding } from './encoding'
 
 interface Annotation {
   subtype: string

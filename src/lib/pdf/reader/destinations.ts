@@ -1,6 +1,7 @@
 // Where a PDF's links and outline lead.
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
-import { asTitle, mendEncoding } from '@/lib/pdf/text'
+import { asTitle } from '@/lib/pdf/text'
+import { mendEncoding } from './encoding'
 
 export type Destination = string | unknown[] | null | undefined
 type Reference = Parameters<PDFDocumentProxy['getPageIndex']>[0]
