@@ -11,16 +11,7 @@ import { webViews } from './stand-ins/web-view'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 
-// The reader of titles and notes runs in a web view.
-jest.mock('@/platform/workshop/start-tool', () => ({
-  startTool: () => ({
-    close() {},
-    calls: {
-      async open() {},
-      readPage: async (page) => ({ title: `Title ${page}`, notes: `Secret ${page}`, links: [] }),
-    },
-  }),
-}))
+jest.mock('@/platform/workshop', () => require('./stand-ins/workshop'))
 
 const plug = () => act(async () => hardware.plugDisplay())
 const unplug = () => act(async () => hardware.unplugDisplay())

@@ -47,5 +47,6 @@ jest.mock('expo', () => {
   }
 })
 
-// Cached queries hold timers, which would keep Jest running.
-afterAll(() => require('@/data/query-client').queryClient.clear())
+// The app's long timers, such as those of cached queries, must not keep Jest running.
+const startTimer = setTimeout
+globalThis.setTimeout = (...args) => startTimer(...args).unref()
