@@ -19,12 +19,12 @@ const PROFILE = path.resolve(
 )
 const LOG = path.join(PROFILE, 'chrome-err.log')
 const LOG_LINES = 5
+const PHONE_SIZE = { width: 390, height: 844 }
 
 const WINDOW_FLAGS = [
   '--remote-debugging-pipe',
   // The pipe marks the browser as automated, though a person drives it, and sign-in pages refuse.
   '--disable-blink-features=AutomationControlled',
-  '--window-size=390,844',
   '--no-first-run',
   '--no-default-browser-check',
   '--disable-popup-blocking',
@@ -53,6 +53,12 @@ async function showApp(devtools: DevTools, extension: string): Promise<string> {
   const created = devtools.next('Target.targetCreated')
   await devtools.send('Target.setDiscoverTargets', { discover: true, filter: [{ type: 'page' }] })
   const { targetId } = (await created).targetInfo as { targetId: string }
+  // `--window-size` would fix the size of the output window too.
+  const { windowId } = await devtools.send<{ windowId: number }>('Browser.getWindowForTarget', {
+    targetId,
+  })
+  await devtools.send('Browser.setWindowBounds', { windowId, bounds: { windowState: 'normal' } })
+  await devtools.send('Browser.setWindowBounds', { windowId, bounds: PHONE_SIZE })
   const attach = { targetId, flatten: true }
   const { sessionId } = await devtools.send<{ sessionId: string }>('Target.attachToTarget', attach)
   await devtools.send('Page.navigate', { url: APP_URL }, sessionId)

@@ -6,7 +6,15 @@ import type { Point } from '@/types/geometry'
 const PING_MS = 1000
 /** Counted in pings and not by the clock, so that a suspended app blames no page. */
 const HUNG_AFTER_PINGS = 10
+const EXCUSED_PINGS = 300
 const SETTLE_LIMIT_MS = 5000
+
+const watched = new Set<PageLink>()
+
+/** A page that waits in a dialog stops every page that shares its process, and none has hung. */
+export function excusePages(): void {
+  for (const link of watched) link.excuse()
+}
 
 export interface LinkEnds {
   /** With no `frame`, writes to every frame that can be reached. */
@@ -26,6 +34,7 @@ export class PageLink {
   /** Starts watching a document that has reported in. */
   watch(): void {
     this.stop()
+    watched.add(this)
     this.unanswered = 0
     this.timer = setInterval(() => {
       if (++this.unanswered <= HUNG_AFTER_PINGS) return this.command({ type: 'ping' })
@@ -36,11 +45,12 @@ export class PageLink {
 
   stop(): void {
     clearInterval(this.timer)
+    watched.delete(this)
   }
 
-  /** The document is waiting for the presenter, so it may be silent until it next speaks. */
+  /** Allows the document a long silence, until it next speaks. */
   excuse(): void {
-    this.unanswered = -Infinity
+    this.unanswered = -EXCUSED_PINGS
   }
 
   receive(wire: unknown, frame: string): void {
@@ -49,7 +59,7 @@ export class PageLink {
     const signal = wire[0] === OWN ? readSignal(wire.slice(1)) : null
     if (!signal || (frame && signal.type !== 'alert')) return
     this.unanswered = 0
-    if (signal.type === 'waiting') this.excuse()
+    if (signal.type === 'waiting') excusePages()
     else if (signal.type === 'settled') this.onSettled?.()
     else this.ends.onSignal(signal)
   }

@@ -116,6 +116,23 @@ test('a silent site and a hung page are given up, but not a page in a dialog', a
   expect(onFailure.mock.calls).toEqual([['slow'], ['hung']])
 })
 
+test('a page is not blamed for the dialog of another', async () => {
+  const onFailure = jest.fn()
+  const props = { source: { url: URL }, viewport: VIEWPORT, scale: 1, boot: '', onFailure }
+  await render(
+    <>
+      <WebSurface {...props} interactive />
+      <WebSurface {...props} interactive={false} />
+    </>,
+  )
+  const data = encodeOwn({ type: 'hello', loaded: true })
+  for (const view of webViews)
+    await act(async () => view.props.onMessage({ nativeEvent: { data } }))
+  await signal({ type: 'waiting' })
+  await wait(60_000)
+  expect(onFailure).not.toHaveBeenCalled()
+})
+
 test('messages pass both ways as text, and forged signals are dropped', async () => {
   const { view, onMessage, onNotice } = await mount()
   const text = '"); alert(1) //\n'

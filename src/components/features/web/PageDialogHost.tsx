@@ -2,12 +2,22 @@
 import type { ReactElement } from 'react'
 import { ConfirmSheet } from '@/components/primitives/ConfirmSheet'
 import { PromptSheet } from '@/components/primitives/PromptSheet'
+import type { PageDialog } from '@/platform/web-view/types'
 import { usePageDialog } from '@/stores/page-voice'
+import { useShow } from '@/stores/show'
+import { PaletteContext, palettes } from '@/tokens/theme'
 
-export function PageDialogHost(): ReactElement | null {
+export function PageDialogHost(): ReactElement {
   const { dialog } = usePageDialog()
-  if (!dialog) return null
-  const { host, text, input, answer } = dialog
+  const presenting = useShow(({ show }) => show !== null)
+  return (
+    <PaletteContext value={presenting ? palettes.ink : palettes.paper}>
+      {dialog && <Question {...dialog} />}
+    </PaletteContext>
+  )
+}
+
+function Question({ host, text, input, answer }: PageDialog): ReactElement {
   // Answering withdraws the dialog, which unmounts the sheet.
   const sheet = {
     title: `${host} asks`,

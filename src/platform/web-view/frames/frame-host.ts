@@ -6,6 +6,7 @@ import type { Question } from '@/lib/web/signals'
 import type { Greeting } from '@/lib/web/wire'
 import { files } from '@/platform/files'
 import { BaseView } from '@/platform/web-view/base-view'
+import { excusePages } from '@/platform/web-view/page-link'
 import type { WebSurfaceProps } from '@/platform/web-view/types'
 import { answer, originOf, type AskedView } from './answers'
 import { captureFrame } from './capture'
@@ -172,7 +173,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
       load: (url) => this.load(url),
       putDialog: (dialog) => {
         if (!this.props.interactive || !this.props.onDialog) return null
-        this.link.excuse()
+        excusePages()
         return this.dialogs.ask(dialog)
       },
     }
