@@ -166,3 +166,23 @@ test('300 random inputs, unplugs and load failures leave phone and output on one
     }).toPass({ timeout: 20_000 })
   }
 })
+
+test('a web slide still shows when the browser loses its first word to the app', async ({
+  app: { phone },
+  serve,
+}) => {
+  const site = await serve({ '/': colourPage('yellow') })
+  await createDeck(phone)
+  await addWebSlide(phone, site.url)
+  const lost = await phone.evaluateHandle(() => {
+    const origins = new Set()
+    addEventListener('message', (event) => {
+      if (!origins.has(event.origin)) event.stopImmediatePropagation()
+      origins.add(event.origin)
+    })
+    return origins
+  })
+  await present(phone)
+  await expect.poll(() => colourOnPhone(phone)).toBe('yellow')
+  expect(await lost.evaluate((origins) => [...origins])).toContain(site.url)
+})

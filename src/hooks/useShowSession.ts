@@ -1,24 +1,11 @@
 // Runs a show for as long as the calling screen is mounted.
 import { useQuery } from '@tanstack/react-query'
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { useEffect } from 'react'
 import { repository } from '@/data/repository'
 import { describeError } from '@/lib/errors'
 import { dispatch, endShow, startShow, useShow } from '@/stores/show'
-import { reportFailure } from '@/stores/toasts'
 import type { StackRoutes } from '@/types/routes'
-
-const KEEP_AWAKE_TAG = 'show'
-
-function useScreenAwake(): void {
-  useEffect(() => {
-    const awake = activateKeepAwakeAsync(KEEP_AWAKE_TAG).then(
-      () => true,
-      reportFailure('The screen may go to sleep'),
-    )
-    return () => void awake.then((isOn) => isOn && deactivateKeepAwake(KEEP_AWAKE_TAG))
-  }, [])
-}
+import { useScreenAwake } from './useScreenAwake'
 
 /** Gives the reason when the show cannot start. `useShow` has the show once it has. */
 export function useShowSession(route: StackRoutes['Present']): string | null {

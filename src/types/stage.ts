@@ -8,6 +8,7 @@ export type VideoStatus = 'cued' | 'playing' | 'paused' | 'ended'
 export interface VideoContent {
   kind: 'video'
   file: string
+  firstFrame: PictureSource | null
   size: Size
   loop: boolean
   status: VideoStatus

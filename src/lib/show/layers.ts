@@ -20,6 +20,7 @@ export function liveContent(slide: Slide, positionSec?: number): Content {
   return {
     kind: 'video',
     file: slide.sourceRef,
+    firstFrame: slidePicture(slide),
     size: slide.size,
     loop: slide.video?.loop ?? false,
     status: 'cued',

@@ -1,5 +1,12 @@
 // The one stage: it draws a slide in a frame, for the output, the phone, the preview and the tools.
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import { frameSize } from '@/lib/geometry/frame'
 import { output } from '@/tokens/theme'
@@ -21,7 +28,9 @@ interface Props {
 }
 
 export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): ReactElement {
-  const { current, neighbours, aspect, fitMode, blank } = state
+  const { current, aspect, fitMode, blank } = state
+  // A move paints first. Only then are the new neighbours mounted and the old ones dropped.
+  const settled = useDeferredValue(state)
   const [statuses, setStatuses] = useState<ReadonlyMap<string, LayerStatus>>(new Map())
   const covered = blank && !seeThroughBlank
   const status = current.content.kind === 'placeholder' ? 'failed' : statuses.get(current.id)
@@ -46,7 +55,8 @@ export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): R
   }, [hasFailed, current.id, onReport])
 
   // Sorted by id, so that React never moves a layer's view: a web view that is moved reloads.
-  const byId = new Map([...neighbours, shown ?? current, current].map((layer) => [layer.id, layer]))
+  const kept = [...settled.neighbours, settled.current, shown ?? current, current]
+  const byId = new Map(kept.map((layer) => [layer.id, layer]))
   const layers = [...byId.values()].sort((a, b) => (a.id < b.id ? -1 : 1))
 
   return (

@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
   // Still laid out and running, which `display: none` would not be.
   waiting: { opacity: 0, pointerEvents: 'none' },
-  // A player that is hidden or covered delivers no frame, and would come in black. So it waits on
-  // top, at an opacity that is too low to change a pixel.
-  video: { zIndex: 1 },
+  // A player that is hidden or covered delivers no frame, and would come in black. So videos are on
+  // top, never quite opaque, and wait at an opacity that is too low to change a pixel.
+  video: { zIndex: 1, opacity: 0.999 },
   waitingVideo: { opacity: 0.0015, pointerEvents: 'none' },
 })

@@ -1,9 +1,11 @@
 // A video on a stage. Each stage has a player of its own, as Android draws a player in one view only.
 import { useVideoPlayer, VideoView } from 'expo-video'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useCallback, useEffect, useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { files } from '@/platform/files'
 import type { VideoContent as Video } from '@/types/stage'
-import type { ContentProps } from './types'
+import { PictureContent } from './PictureContent'
+import type { ContentProps, LayerStatus } from './types'
 import { usePlayback } from './usePlayback'
 
 type Props = ContentProps & { video: Video }
@@ -20,7 +22,7 @@ function Player({ uri, ...props }: Props & { uri: string }): ReactElement {
   return (
     <VideoView
       player={player}
-      style={props.size}
+      style={[styles.player, props.size]}
       contentFit="fill"
       nativeControls={false}
       allowsVideoFrameAnalysis={false}
@@ -30,9 +32,16 @@ function Player({ uri, ...props }: Props & { uri: string }): ReactElement {
   )
 }
 
-export function VideoContent(props: Props): ReactElement | null {
+export function VideoContent(props: Props): ReactElement {
   const { video, onStatus } = props
   const [uri, setUri] = useState<string | null>(null)
+  // A player is ready a moment before its picture reaches the screen. The still beneath fills in.
+  const poster = video.positionSec === 0 ? video.firstFrame : null
+  const [posterDone, setPosterDone] = useState(false)
+  if (!poster && !posterDone) setPosterDone(true)
+  const onPoster = useCallback((status: LayerStatus) => {
+    if (status !== 'loading') setPosterDone(true)
+  }, [])
 
   useEffect(() => {
     let wanted = true
@@ -43,6 +52,13 @@ export function VideoContent(props: Props): ReactElement | null {
     return () => void (wanted = false)
   }, [video.file, onStatus])
 
-  // A new file gets a new player: giving one another source would start it playing.
-  return uri === null ? null : <Player key={uri} uri={uri} {...props} />
+  return (
+    <>
+      {poster && <PictureContent {...props} source={poster} onStatus={onPoster} />}
+      {/* A new file gets a new player: giving one another source would start it playing. */}
+      {uri !== null && posterDone && <Player key={uri} uri={uri} {...props} />}
+    </>
+  )
 }
+
+const styles = StyleSheet.create({ player: { position: 'absolute', left: 0, top: 0 } })

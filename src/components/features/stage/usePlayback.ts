@@ -2,6 +2,7 @@
 import { useEventListener } from 'expo'
 import type { VideoPlayer, VideoPlayerStatus } from 'expo-video'
 import { useEffect, useRef, useState } from 'react'
+import { useOnForeground } from '@/hooks/useOnForeground'
 import type { VideoContent } from '@/types/stage'
 import type { ContentProps } from './types'
 
@@ -44,16 +45,18 @@ export function usePlayback(
   useEffect(() => assign(player, { loop, muted: !leads }), [player, loop, leads])
 
   useEffect(() => {
-    if (playing) player.play()
-    else player.pause()
-  }, [player, playing, take])
-
-  useEffect(() => {
     const follows = !(leads && last.current.leads) && status !== 'ended'
     const hasDrifted = follows && Math.abs(player.currentTime - positionSec) > DRIFT_SEC
     if (take > last.current.take || hasDrifted) assign(player, { currentTime: positionSec })
     last.current = { take, leads }
   }, [player, leads, status, positionSec, take])
+
+  // Also when it takes the lead: a phone pauses its players as the display's sound goes.
+  useEffect(() => {
+    if (playing) player.play()
+    else player.pause()
+  }, [player, playing, leads, take])
+  useOnForeground(() => playing && player.play())
 
   useEffect(() => {
     if (!leads) return
