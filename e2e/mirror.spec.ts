@@ -248,3 +248,24 @@ test('the preview follows a rehearsal and makes no request', async ({ app: { pho
   const requests = [...site.requests, ...other.requests]
   expect(requests).toEqual([...new Set(requests)])
 })
+
+test('Escape and lent keys reach the page, while Page Down still changes slides', async ({
+  app: { phone },
+  serve,
+}) => {
+  const site = await serve({
+    '/': `${BIG}<button onclick="box.showModal()">Open</button><dialog id="box">Hello</dialog><p id="log"></p>
+      <script>box.onclose = () => log.append('closed '); onkeydown = ({ key }) => key === 'ArrowRight' && log.append(key)</script>`,
+    '/end': 'The end',
+  })
+  const output = await presentPages(phone, site.url, `${site.url}/end`)
+  await phone.getByLabel('Keys to page').click()
+  await clickInPage(phone, 'button')
+  await expectOutputText(output, 'Hello')
+  await phone.keyboard.press('Escape')
+  await expectOutputText(output, 'closed')
+  await phone.keyboard.press('ArrowRight')
+  await expectOutputText(output, 'closed ArrowRight')
+  await phone.keyboard.press('PageDown')
+  await expectOutputText(output, 'The end')
+})
