@@ -18,16 +18,16 @@ import { expect, test } from './fixtures'
 
 const PLAYER = `<style>button { font-size: 40px }</style>
   <button id="start" onclick="film.play()">Play</button>
-  <button id="last" onclick="film.pause(); film.currentTime = 85">Last scene</button><br>`
+  <button id="last" onclick="film.pause(); film.currentTime = 33">Last scene</button><br>`
 const SIZE = 'id="film" style="width: 1200px; height: 600px"'
 
 const stateOf = ({ paused, muted }) => ({ paused, muted })
 const times = (site, request) => site.requests.filter((other) => other === request).length
 
-/** Eighty seconds of red, then ten of blue. It answers ranges, without which no player seeks. */
+/** Thirty seconds of red, then five of blue. It answers ranges, without which no player seeks. */
 function film() {
-  const scenes = Array.from({ length: 90 }, (_, second) =>
-    second < 80 ? COLOURS.red : COLOURS.blue,
+  const scenes = Array.from({ length: 35 }, (_, second) =>
+    second < 30 ? COLOURS.red : COLOURS.blue,
   )
   fs.mkdirSync(test.info().outputDir, { recursive: true })
   const bytes = fs.readFileSync(makeVideo(test.info().outputPath('film.webm'), scenes))

@@ -92,12 +92,14 @@ test.describe('by touch', () => {
     await expect(live.locator('#log')).toHaveText(await leader.locator('#log').innerText())
 
     const from = await pointInPage(phone, 'div', 0.5, 0.04)
-    await touch.send('Input.synthesizeScrollGesture', {
-      ...from,
-      yDistance: -90,
-      gestureSourceType: 'touch',
-      preventFling: false,
-    })
+    const finger = (type, ...touchPoints) =>
+      touch.send('Input.dispatchTouchEvent', { type, touchPoints })
+    // Sent together, so that a busy machine does not make a long press of it.
+    await Promise.all([
+      finger('touchStart', from),
+      ...[20, 45, 70, 95].map((rise) => finger('touchMove', { ...from, y: from.y - rise })),
+      finger('touchEnd'),
+    ])
     const offsets = () =>
       Promise.all([leader, live].map((view) => view.evaluate(() => Math.round(scrollY))))
     await expect.poll(async () => (await offsets())[0]).toBeGreaterThan(100)

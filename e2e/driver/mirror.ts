@@ -9,7 +9,7 @@ import { addWebSlide, clickInView } from './web'
 export const OUTPUT = { width: 1280, height: 720 }
 
 const PAGE_WIDTH = 1280
-const ON_STAGE = ':not([aria-hidden="true"] *)'
+const ON_STAGE = ':not([data-testid="stage"] [aria-hidden="true"] *)'
 const LIVE = `[data-testid="page-live"] iframe${ON_STAGE}`
 
 /** The frame element of a view. The follower's is the one that draws the stream. */

@@ -18,7 +18,9 @@ export function markSelectors(css: string): string {
   // `:focus-visible` is for the keyboard's user, so the audience is spared its rings.
   const marked = css.replace(STATE_SELECTOR, (_, state: string) => `[${markAttribute(state)}]`)
   // No script defines a replica's custom elements, and pages hide those that are not.
-  return marked.replace(/(?<!\\):defined\b/g, ':is(*)')
+  return marked
+    .replace(/(?<!\\):defined\b/g, ':is(*)')
+    .replaceAll('[inert]', '[inert]:where(:not(dialog))')
 }
 
 function cleanAttributes(attributes: Attributes, tag: string): void {
@@ -28,6 +30,8 @@ function cleanAttributes(attributes: Attributes, tag: string): void {
     const fetches = /^link$/i.test(tag) && /^rel$/i.test(name) && value !== 'stylesheet'
     if (ACTIVE_ATTRIBUTE.test(name) || fed || fetches) delete attributes[name]
   }
+  // A dialog takes the focus as it opens, and with it the presenter's keys, unless it is inert.
+  if (/^dialog$/i.test(tag)) attributes.inert = ''
   if (typeof attributes._cssText === 'string') {
     attributes._cssText = markSelectors(attributes._cssText)
   }

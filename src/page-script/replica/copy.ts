@@ -10,7 +10,7 @@ import { wrap } from '@/page-script/common/wrap'
 import type { Point } from '@/types/geometry'
 import { Animations } from './animations'
 import { Assets } from './assets'
-import { Marks } from './marks'
+import { Marks, SELECTION_RULE, type TextRange } from './marks'
 import { Pictures, type Viewing } from './pictures'
 
 const WHOLE_WITHIN_MS = 700
@@ -23,6 +23,7 @@ const RULES = [
   // Offsets come from the leader, and nothing here may move them.
   '* { scrollbar-width: none !important; scroll-behavior: auto !important; overflow-anchor: none !important; scroll-snap-type: none !important }',
   'img:not([srcset]) { color: transparent }',
+  SELECTION_RULE,
 ]
 
 export class Copy {
@@ -59,7 +60,6 @@ export class Copy {
     this.player.addEvent({ type: EventType.Load, data: {}, timestamp: 1 })
     const { iframe } = this.player
     iframe.style.cssText = `${FILL}; opacity: 0`
-    // A dialog that opens in it would otherwise take the keys that change slides.
     iframe.inert = true
     wrap(this.document, 'createElement', (create, doc, [tag]) =>
       MATH_TAG.test(tag) ? doc.createElementNS(MATH_NAMESPACE, tag) : create(),
@@ -121,13 +121,14 @@ export class Copy {
   }
 
   private change({ event }: Part<'dom'>): void {
+    const { ranges } = event.data as { ranges?: TextRange[] }
+    if (ranges) return this.marks.select(ranges, (id) => this.node(id))
     sanitize(event, (id) => this.node(id)?.nodeName)
     eachNodeIn(event, ({ id, attributes: { rr_scrollLeft: x = 0, rr_scrollTop: y = 0 } = {} }) => {
       if (x || y) this.scrolls.set(id, { x: Number(x), y: Number(y) })
     })
-    // rrweb keeps every event for seeking, and holds a selection back for a frame that never comes.
+    // The public `addEvent` would keep every event, for seeking.
     this.player['getCastFn']({ ...event, timestamp: 1 } as eventWithTime, true)()
-    this.player['emitter'].emit('flush')
     this.assets.placeIcons(this.document)
     if (event.type === EventType.FullSnapshot) {
       this.document.addEventListener('load', () => this.scrollAgain(), true)

@@ -1,4 +1,4 @@
-// Sets the attributes that stand in for `:hover`, `:active`, `:focus` and `:target`.
+// Stands in for what only a real pointer and focus could set: `:hover` and its like, and a selection.
 import { markAttribute } from '@/lib/mirror/sanitize'
 import type { Part } from '@/lib/mirror/wire'
 
@@ -12,6 +12,11 @@ const STATES: Record<Mark, { own?: string; shared?: string }> = {
   target: { own: 'target' },
 }
 
+export const SELECTION_RULE = '::highlight(selection) { background-color: #3390ff55 }'
+
+/** As rrweb records it, with the ids of the nodes. */
+export type TextRange = Record<'start' | 'startOffset' | 'end' | 'endOffset', number>
+
 function withAncestors(element: Element | null | undefined): Element[] {
   if (!element) return []
   const parent =
@@ -24,12 +29,26 @@ function withAncestors(element: Element | null | undefined): Element[] {
 
 export class Marks {
   private readonly marked = new Map<string, Element[]>()
+  private selection: Highlight | null = null
 
   move(mark: Mark, node: Node | null): void {
     const element = node?.nodeType === Node.ELEMENT_NODE ? (node as Element) : null
     const { own, shared } = STATES[mark]
     if (own) this.set(markAttribute(own), element ? [element] : [])
     if (shared) this.set(markAttribute(shared), withAncestors(element))
+  }
+
+  /** A real selection would move the focus here. Safari draws highlights from 17.2. */
+  select(ranges: TextRange[], nodeOf: (id: number) => Node | null): void {
+    this.selection?.clear()
+    for (const { start, startOffset, end, endOffset } of ranges) {
+      const [startContainer, endContainer] = [nodeOf(start), nodeOf(end)]
+      const view = startContainer?.ownerDocument?.defaultView
+      if (!view?.Highlight || !startContainer || !endContainer) continue
+      const range = new view.StaticRange({ startContainer, startOffset, endContainer, endOffset })
+      this.selection = new view.Highlight(range)
+      view.CSS.highlights.set('selection', this.selection)
+    }
   }
 
   private set(attribute: string, elements: Element[]): void {
