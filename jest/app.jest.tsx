@@ -11,7 +11,7 @@ import { webViews } from './stand-ins/web-view'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 
-jest.mock('@/platform/workshop', () => require('./stand-ins/workshop'))
+jest.mock('@/platform/workshop', () => jest.requireActual('./stand-ins/workshop'))
 
 const plug = () => act(async () => hardware.plugDisplay())
 const unplug = () => act(async () => hardware.unplugDisplay())
