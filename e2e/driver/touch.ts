@@ -7,7 +7,9 @@ export interface Hand {
   /** Moves every finger that is down, in even steps. */
   move(...fingers: Point[]): Promise<void>
   up(): Promise<void>
+  /** After two fingers, DevTools sends every later touch to the frame that they were on. */
   tap(...fingers: Point[]): Promise<void>
+  pinch(centre: Point, scale: number): Promise<void>
   drag(from: Point, to: Point): Promise<void>
 }
 
@@ -52,6 +54,10 @@ export async function handOn(phone: Page): Promise<Hand> {
     async tap(...fingers) {
       await painted(phone)
       await Promise.all([send('touchStart', fingers), hand.up()])
+    },
+    async pinch(centre, scaleFactor) {
+      const gesture = { ...centre, scaleFactor, relativeSpeed: 200 }
+      await session.send('Input.synthesizePinchGesture', { ...gesture, gestureSourceType: 'touch' })
     },
     async drag(from, to) {
       await painted(phone)

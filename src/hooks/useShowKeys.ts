@@ -9,6 +9,7 @@ import {
   stopDrawing,
   toggleLaser,
   togglePanel,
+  toggleTools,
   useConsole,
 } from '@/stores/console'
 import { stopController } from '@/stores/controller'
@@ -18,7 +19,8 @@ import { dispatch } from '@/stores/show'
 function onKey(press: KeyPress): void {
   const action = keyAction(press)
   if (isShowAction(action)) dispatch(keyEvent(action, press.key, Date.now()))
-  if (action === 'slides' || action === 'tools') togglePanel(action)
+  if (action === 'slides') togglePanel('slides')
+  if (action === 'tools') toggleTools()
   if (action === 'laser') toggleLaser()
   if (action === 'close') {
     closePanel()

@@ -1,5 +1,6 @@
 // What the presenter has open on their own screen during a show. None of it reaches the output.
 import { create } from 'zustand'
+import { showMode } from '@/lib/show/selectors'
 import { dispatch, useShow } from './show'
 
 export type Panel = 'tools' | 'slides' | 'timer' | 'end' | 'keypad'
@@ -53,6 +54,12 @@ export function wakeBar(stay: keyof typeof BAR_MS | 'untilUsed'): void {
 /** A mouse calls the bar up, as in a video player, but never cuts its stay short. */
 export function onMouseMove(): void {
   if (!useConsole.getState().bar || barTimer) wakeBar('briefly')
+}
+
+/** The presenter view has its tools out already. */
+export function toggleTools(): void {
+  const { show } = useShow.getState()
+  if (show && showMode(show) === 'single') togglePanel('tools')
 }
 
 /** Puts away what was for the slide that has just gone. */

@@ -7,10 +7,16 @@ export interface Toast {
   tone: 'info' | 'error'
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
+export const useToast = create(() => ({ toast: null as Toast | null, errorsHeld: false }))
 
 export function showToast(text: string, tone: Toast['tone'] = 'info'): void {
   useToast.setState({ toast: { text, tone } })
+}
+
+/** While an audience is watching this screen, an error waits until the result is called. */
+export function holdErrors(): () => void {
+  useToast.setState({ errorsHeld: true })
+  return () => useToast.setState({ errorsHeld: false })
 }
 
 export function dismissToast(): void {

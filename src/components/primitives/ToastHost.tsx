@@ -11,7 +11,9 @@ import { Type } from './Type'
 const SHOWN_MS = { info: 4000, error: 12_000 }
 
 export function ToastHost(): ReactElement | null {
-  const toast = useToast((state) => state.toast)
+  const toast = useToast((state) =>
+    state.errorsHeld && state.toast?.tone === 'error' ? null : state.toast,
+  )
   const insets = useSafeAreaInsets()
 
   useEffect(() => {

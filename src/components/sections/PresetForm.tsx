@@ -1,6 +1,5 @@
 // The preset tool's screen once its slide is read: the stage, the settings, Save and Delete.
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { RectFields } from '@/components/features/preset/RectFields'
 import { Action } from '@/components/primitives/Action'
 import { ConfirmSheet } from '@/components/primitives/ConfirmSheet'
@@ -13,7 +12,6 @@ import { useGuardedExit } from '@/hooks/useGuardedExit'
 import { PRESET_KIND_NAMES, usePresetDraft } from '@/hooks/usePresetDraft'
 import { LIMITS } from '@/lib/deck/limits'
 import { reportFailure } from '@/stores/toasts'
-import { space } from '@/tokens/theme'
 import type { Presentation, Slide, ToolPreset } from '@/types/deck'
 import { PresetStage } from './PresetStage'
 
@@ -30,8 +28,6 @@ export function PresetForm({ slide, deck, kind, presetId }: Props): ReactElement
   const [asking, setAsking] = useState<'discard' | 'delete'>()
   const [saving, setSaving] = useState(false)
   const leave = useGuardedExit(draft.changed, () => setAsking('discard'))
-  const { width, height } = useWindowDimensions()
-  const sideBySide = width > height
 
   async function save(): Promise<void> {
     setSaving(true)
@@ -47,57 +43,43 @@ export function PresetForm({ slide, deck, kind, presetId }: Props): ReactElement
   return (
     <Screen
       scroll
-      wide={sideBySide}
+      figure={<PresetStage slide={slide} deck={deck} draft={draft} />}
       title={PRESET_KIND_NAMES[kind]}
-      footer={
-        <Action
-          kind="filled"
-          label="Save"
-          disabled={saving}
-          onPress={() => void save()}
-          style={styles.save}
-        />
-      }
+      footer={<Action kind="filled" label="Save" disabled={saving} onPress={() => void save()} />}
     >
-      <View style={[styles.column, sideBySide && styles.row]}>
-        <View style={sideBySide && styles.stage}>
-          <PresetStage slide={slide} deck={deck} draft={draft} />
-        </View>
-        <View style={[styles.column, sideBySide && styles.settings]}>
-          <Field
-            label="Name"
-            value={draft.name}
-            error={draft.faults.name}
-            maxLength={LIMITS.presetNameLength}
-            selectTextOnFocus
-            onChangeText={draft.setName}
-          />
-          <Group>
-            <SwitchRow
-              label="Active on entry"
-              icon="log-in"
-              detail="On as soon as the slide is shown"
-              value={draft.onEntry}
-              onChange={draft.setOnEntry}
-            />
-            <SwitchRow
-              label="Keep the output’s shape"
-              icon="lock"
-              value={draft.lock !== null}
-              onChange={draft.setLocked}
-            />
-          </Group>
-          <RectFields rect={draft.rect} lock={draft.lock} onChange={draft.setRect} />
-          {saved && (
-            <Action
-              kind="danger"
-              icon="trash-2"
-              label={`Delete ${kind}`}
-              onPress={() => setAsking('delete')}
-            />
-          )}
-        </View>
-      </View>
+      <Field
+        label="Name"
+        value={draft.name}
+        error={draft.faults.name}
+        maxLength={LIMITS.presetNameLength}
+        selectTextOnFocus
+        onChangeText={draft.setName}
+      />
+      <Group>
+        <SwitchRow
+          label="Active on entry"
+          icon="log-in"
+          detail="On as soon as the slide is shown"
+          value={draft.onEntry}
+          onChange={draft.setOnEntry}
+        />
+        <SwitchRow
+          label="Keep the output’s shape"
+          icon="lock"
+          value={draft.lock !== null}
+          onChange={draft.setLocked}
+        />
+      </Group>
+      <RectFields rect={draft.rect} lock={draft.lock} onChange={draft.setRect} />
+      {saved && (
+        <Action
+          kind="danger"
+          icon="trash-2"
+          label={`Delete ${kind}`}
+          onPress={() => setAsking('delete')}
+        />
+      )}
+
       {asking === 'discard' && (
         <ConfirmSheet
           title={saved ? 'Discard your changes?' : `Discard this ${kind}?`}
@@ -117,11 +99,3 @@ export function PresetForm({ slide, deck, kind, presetId }: Props): ReactElement
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  column: { gap: space.gutter },
-  row: { flexDirection: 'row', gap: space.large },
-  stage: { flex: 3 },
-  settings: { flex: 2 },
-  save: { flexGrow: 1 },
-})

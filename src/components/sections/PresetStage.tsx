@@ -1,6 +1,7 @@
 // The slide in the preset tool: whole, under the rectangle, or as the audience will see it.
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSlideProblem } from '@/components/features/deck/useSlideProblem'
 import { RectCanvas } from '@/components/features/preset/RectCanvas'
 import { SlideStage } from '@/components/features/stage/SlideStage'
 import { Segments } from '@/components/primitives/Segments'
@@ -18,7 +19,7 @@ const VIEWS = [
   { value: 'result', label: 'Result' },
 ] as const
 /** Of the window's height, so that the whole slide and the Save button are in sight together. */
-const MOST_HEIGHT = 0.58
+const MOST_HEIGHT = 0.5
 
 interface Props {
   slide: Slide
@@ -32,6 +33,7 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
   const [width, setWidth] = useState(0)
   const frame = frameSize({ width, height: useWindowDimensions().height * MOST_HEIGHT }, aspect)
   const { content } = placeSlide(source, { aspect, fitMode: 'fit' })
+  const { pageId, problem } = useSlideProblem(slide)
   const cropped = view === 'result' && kind === 'crop'
 
   return (
@@ -40,6 +42,7 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
         <View style={[styles.frame, frame]}>
           <View {...dialogs.unreachable}>
             <SlideStage
+              pageId={pageId}
               slide={slide}
               size={frame}
               outputFormat={deck.outputFormat}
@@ -58,6 +61,7 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
           )}
         </View>
       )}
+      {problem}
       <Type role="status" tone={draft.faults.rect ? 'accentStrong' : 'textSoft'}>
         {draft.faults.rect ?? hint(view, rect !== null)}
       </Type>

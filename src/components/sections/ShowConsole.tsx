@@ -16,7 +16,7 @@ import { above, consoleLayout, placed } from '@/lib/console/layout'
 import { currentId, currentPageId, showAspect, showMode } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dialogs } from '@/platform/dialog'
-import { closePanel, leaveSlide, onMouseMove, togglePanel, useConsole } from '@/stores/console'
+import { closePanel, leaveSlide, togglePanel, useConsole } from '@/stores/console'
 import { dispatch, useShow } from '@/stores/show'
 import { output, space, usePalette } from '@/tokens/theme'
 import type { Size } from '@/types/geometry'
@@ -58,7 +58,7 @@ export function ShowConsole({ show, screen }: { show: Show; screen: Size }): Rea
         style={styles.fill}
         {...(panel === 'slides' && dialogs.unreachable)}
       >
-        <TouchStage show={show} box={stage} onMouseMove={onMouseMove} />
+        <TouchStage show={show} box={stage} />
         {single ? (
           <SingleScreen show={show} safe={safe} onEnd={onEnd} />
         ) : (

@@ -9,8 +9,9 @@ import { Type } from '@/components/primitives/Type'
 import { placed } from '@/lib/console/layout'
 import type { Show } from '@/lib/show/types'
 import { displayWindow } from '@/platform/output-display'
-import { hideBar, togglePanel, useConsole, wakeBar } from '@/stores/console'
+import { hideBar, onMouseMove, toggleTools, useConsole, wakeBar } from '@/stores/console'
 import { dispatch } from '@/stores/show'
+import { holdErrors } from '@/stores/toasts'
 import { size, space } from '@/tokens/theme'
 import type { Rect } from '@/types/geometry'
 import { ToolsOverlay } from './ToolsOverlay'
@@ -18,7 +19,7 @@ import { ToolsOverlay } from './ToolsOverlay'
 const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }]
 
 function onReaderAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-  if (actionName === 'activate') togglePanel('tools')
+  if (actionName === 'activate') toggleTools()
   else dispatch({ action: actionName === 'increment' ? 'next' : 'prev' })
 }
 
@@ -37,6 +38,9 @@ export function SingleScreen({ show, safe, onEnd }: Props): ReactElement {
     wakeBar(displayWindow.open ? 'untilUsed' : 'toRead')
     return hideBar
   }, [])
+
+  useEffect(() => hideBar, [show.blank])
+  useEffect(() => (panel || bar ? undefined : holdErrors()), [panel, bar])
 
   if (panel === 'tools') return <ToolsOverlay show={show} safe={safe} onEnd={onEnd} />
   return (
@@ -58,13 +62,10 @@ export function SingleScreen({ show, safe, onEnd }: Props): ReactElement {
         <Action label="Retry" icon="refresh-cw" onPress={() => dispatch({ action: 'retry' })} />
       )}
       {bar && !panel && (
-        <Frosted
-          onPointerEnter={() => wakeBar('untilUsed')}
-          onPointerLeave={() => wakeBar('briefly')}
-        >
+        <Frosted onPointerMove={onMouseMove}>
           <View style={styles.row}>
             <OpenOutputButton style={styles.grow} />
-            <Action label="Tools" onPress={() => togglePanel('tools')} style={styles.grow} />
+            <Action label="Tools" onPress={toggleTools} style={styles.grow} />
             <GlyphAction label="Hide" icon="x" onPress={hideBar} />
           </View>
           <Type look="small" tone="textSoft" style={styles.hint}>

@@ -2,7 +2,7 @@
 // It passes on only events that a person made, so a page cannot change slides.
 import { ALIVE_EVERY_MS, INPUT_PORT, WANTS_NOTHING, type FromFrame, type ToFrame } from './messages'
 import { shareTouches } from './share-touches'
-import { takeKey } from './take-key'
+import { isTyping, takeKey } from './take-key'
 
 function start(): void {
   const port = chrome.runtime.connect({ name: INPUT_PORT })
@@ -17,9 +17,20 @@ function start(): void {
     send({ kind: 'key', key: event.key, repeat: event.repeat, at })
   }
 
+  function beat(): void {
+    const inChildFrame = document.activeElement?.matches('iframe, frame')
+    if (wants.keys && document.hasFocus() && !inChildFrame)
+      send({ kind: 'alive', typing: isTyping() })
+  }
+
+  function onFocus(event: Event): void {
+    if (event.isTrusted && isTyping()) beat()
+  }
+
   function listen(): void {
-    // This listener is never removed, so it stays ahead of any that the page adds.
+    // These are never removed, so they stay ahead of any that the page adds.
     addEventListener('keydown', onKey, true)
+    addEventListener('focusin', onFocus, true)
     listening.abort()
     listening = new AbortController()
     // Touch listeners make scrolling wait for the page, so they are there only when wanted.
@@ -38,11 +49,7 @@ function start(): void {
   listen()
   // `document.open` drops every listener, and rich-text editors call it on their frames.
   new MutationObserver(listen).observe(document, { childList: true })
-
-  setInterval(() => {
-    const inChildFrame = document.activeElement?.matches('iframe, frame')
-    if (wants.keys && document.hasFocus() && !inChildFrame) send({ kind: 'alive' })
-  }, ALIVE_EVERY_MS)
+  setInterval(beat, ALIVE_EVERY_MS)
 }
 
 const appOrigin = `chrome-extension://${chrome.runtime.id}`

@@ -33,7 +33,9 @@ export type FromFrame =
   /** `at` is when the key went down, which a busy page reports late. */
   | { kind: 'key'; key: string; repeat: boolean; at: number }
   /** Sent steadily by the frame that has the focus. */
-  | { kind: 'alive' }
+  | { kind: 'alive'; typing: boolean }
+  /** The frame has closed, or gone on to another document. */
+  | { kind: 'gone' }
   | FramePointer
 
 export const ALIVE_EVERY_MS = 150

@@ -30,6 +30,7 @@ export interface TouchShare {
 
 export function shareTouches(wants: () => Wants, send: (copy: FramePointer) => void): TouchShare {
   let taken = false
+  let pressed = false
   let fingers = 0
 
   function copy(type: FramePointer['type'], at: Touch | MouseEvent, init: FramePointer['init']) {
@@ -57,18 +58,25 @@ export function shareTouches(wants: () => Wants, send: (copy: FramePointer) => v
     if (taken && event.cancelable) event.preventDefault()
   }
 
+  /** Gestures need only a press and its drag; a controller needs all that the mouse does. */
+  function copyMouse(event: PointerEvent & Partial<WheelEvent>): void {
+    const { pointerId = 1, pointerType = 'mouse', button, buttons, deltaY = 0 } = event
+    const init = { pointerId, pointerType, button, buttons, deltaY }
+    const type = event.type as FramePointer['type']
+    if (wants().mouse) return copy(type, event, init)
+    // A list's pop-up keeps the release to itself, which would make a hold of every click on it.
+    if (type === 'pointerdown')
+      pressed = button === 0 && !(event.target instanceof HTMLSelectElement)
+    if (!pressed) return
+    pressed = buttons === 1 && type !== 'pointercancel'
+    copy(pressed || type === 'pointerup' ? type : 'pointercancel', event, init)
+  }
+
   function onMouse(event: Event): void {
     if (!event.isTrusted) return
-    const { pointerId = 1, pointerType = 'mouse', button, buttons } = event as PointerEvent
-    const { deltaY = 0 } = event as WheelEvent
     const byMouse = isFromMouse(event)
     if (event.type === 'pointerdown' && fingers === 0) taken = false
-    // Gestures need only a press and its drag; a controller needs all that the mouse does.
-    const isWanted = wants().mouse || event.type === 'pointerup' || buttons === 1
-    if (byMouse && isWanted && MOUSE_COPIED.includes(event.type)) {
-      const init = { pointerId, pointerType, button, buttons, deltaY }
-      copy(event.type as FramePointer['type'], event as MouseEvent, init)
-    }
+    if (byMouse && MOUSE_COPIED.includes(event.type)) copyMouse(event as PointerEvent)
     // A held finger is the laser, not a menu or a selection.
     const heldFinger = fingers > 0 && BROWSER_GESTURES.includes(event.type)
     const won = taken && WON_BY_GESTURE.includes(event.type)

@@ -1,23 +1,14 @@
 // Takes a claimed key from a document: the app's own, or a page's.
 import { plainKey } from '@/lib/input/keys'
+import { takesText } from '@/page-script/common/fields'
+import { focusedElement } from '@/page-script/common/roots'
 import type { Wants } from './messages'
 
-const NOT_TEXT = /^(button|checkbox|color|file|image|radio|range|reset|submit)$/
-
-function focusedElement(): Element | null {
-  let element = document.activeElement
-  while (element?.shadowRoot?.activeElement) element = element.shadowRoot.activeElement
-  return element
-}
-
-function isTyping(): boolean {
+export function isTyping(): boolean {
   const element = focusedElement()
-  if (element instanceof HTMLInputElement) return !NOT_TEXT.test(element.type) && !element.readOnly
-  if (element instanceof HTMLTextAreaElement) return !element.readOnly
-  if (element instanceof HTMLSelectElement) return true
-  // A canvas editor takes its text through an EditContext.
-  if (element && 'editContext' in element && element.editContext) return true
-  return element instanceof HTMLElement && element.isContentEditable
+  // A list takes letters and arrows, and a canvas editor takes its text through an EditContext.
+  const editor = element && 'editContext' in element && element.editContext
+  return takesText(element) || element?.localName === 'select' || Boolean(editor)
 }
 
 /** Keeps the key from the document and the browser if it is claimed, and says whether it was. */

@@ -6,7 +6,8 @@ import { takeKey } from '@/page-script/input/take-key'
 import { onFrameMessage, want } from '@/platform/page-input/frames'
 import type { Keys } from './types'
 
-const MISSED_BEATS = 4
+/** Longer in a text field, where the letters typed after the focus has gone would work the show. */
+const SILENCE_MS = { looking: 900, typing: 3000 }
 /** A key that a busy page held for longer than this is no longer meant. */
 const STALE_MS = 3000
 
@@ -16,13 +17,19 @@ addEventListener('keydown', () => keySeen.setState(true), { capture: true, once:
 
 /** Keys go to the frame that has the focus, so a frame that stops answering has to lose it. */
 function reclaimFocusFromHungPages(): () => void {
+  let allowed = SILENCE_MS.looking
+  // Counted in beats and not by the clock, so that a stall of the app is not blamed on the page.
   let missed = 0
-  const stopListening = onFrameMessage(() => (missed = 0))
+  const stopListening = onFrameMessage((message) => {
+    if (message.kind !== 'alive') return
+    missed = 0
+    allowed = SILENCE_MS[message.typing ? 'typing' : 'looking']
+  })
   const timer = setInterval(() => {
     const focused = document.activeElement
     const inPage = focused instanceof HTMLIFrameElement && document.hasFocus()
     missed = inPage ? missed + 1 : 0
-    if (!inPage || missed <= MISSED_BEATS) return
+    if (!inPage || missed * ALIVE_EVERY_MS <= allowed) return
     focused.blur()
     window.focus()
   }, ALIVE_EVERY_MS)

@@ -19,9 +19,12 @@ chrome.runtime.onConnect.addListener((port) => {
     if (ports.has(port)) port.postMessage(message)
   }
   ports.add(port)
-  port.onDisconnect.addListener(() => ports.delete(port))
-  port.onMessage.addListener((message: FromFrame) => {
-    for (const listener of listeners) listener(message, reply)
+  const hear = (message: FromFrame): void =>
+    listeners.forEach((listener) => listener(message, reply))
+  port.onMessage.addListener(hear)
+  port.onDisconnect.addListener(() => {
+    ports.delete(port)
+    hear({ kind: 'gone' })
   })
   reply({ kind: 'wants', wants })
 })

@@ -5,9 +5,13 @@ import type { Point } from '@/types/geometry'
 import { onFrameMessage, want } from './frames'
 import type { PageTouches } from './types'
 
+type Reply = (message: ToFrame) => void
+
 /** Where the app's viewport is on the screen. A nested frame knows only screen positions. */
 let origin: Point = { x: 0, y: 0 }
-let touched: { element: Element; reply: (message: ToFrame) => void } | null = null
+/** `views` is the frame's element and those around it, in case it goes while it is touched. */
+let touched: { views: Element[]; reply: Reply } | null = null
+const down = new Map<number, PointerEventInit>()
 let shares = 0
 
 function learnOrigin(screen: Point, client: Point): void {
@@ -24,26 +28,50 @@ function pageOnTop(): Element | undefined {
   })
 }
 
-function replay({ type, screen, inPage, init }: FramePointer, reply: (to: ToFrame) => void): void {
-  if (type === 'pointerdown' || !touched?.element.isConnected) {
-    const element = pageOnTop()
-    if (!element) return
-    // The gesture library captures each pointer, which throws for one that is not the app's own.
-    Object.assign(element, { setPointerCapture() {}, releasePointerCapture() {} })
-    touched = { element, reply }
-    // Later moves go by screen position, which holds still while a pinch scales the frame.
-    const box = element.getBoundingClientRect()
-    if (inPage) {
-      learnOrigin(screen, { x: box.x + inPage.x * box.width, y: box.y + inPage.y * box.height })
-    }
+function withAncestors(element: Element | null): Element[] {
+  return element ? [element, ...withAncestors(element.parentElement)] : []
+}
+
+function play(event: Event): void {
+  touched?.views.find((view) => view.isConnected)?.dispatchEvent(event)
+}
+
+function touch({ screen, inPage }: FramePointer, reply: Reply): void {
+  const frame = pageOnTop()
+  touched = frame ? { views: withAncestors(frame), reply } : null
+  if (!frame) return
+  // The gesture library captures each pointer, which throws for one that is not the app's own.
+  Object.assign(frame, { setPointerCapture() {}, releasePointerCapture() {} })
+  // Later moves go by screen position, which holds still while a pinch scales the frame.
+  const { x, y, width, height } = frame.getBoundingClientRect()
+  if (inPage) learnOrigin(screen, { x: x + inPage.x * width, y: y + inPage.y * height })
+}
+
+function cancelTouches(): void {
+  for (const init of down.values()) play(new PointerEvent('pointercancel', init))
+  down.clear()
+  touched = null
+}
+
+function replay(copy: FramePointer, reply: Reply): void {
+  const { type, screen } = copy
+  if (touched && !touched.views[0]?.isConnected) cancelTouches()
+  if (type === 'pointerdown' || !touched) touch(copy, reply)
+  const init = {
+    ...copy.init,
+    clientX: screen.x - origin.x,
+    clientY: screen.y - origin.y,
+    bubbles: true,
   }
-  const Kind = type === 'wheel' ? WheelEvent : PointerEvent
-  const position = { clientX: screen.x - origin.x, clientY: screen.y - origin.y }
-  touched.element.dispatchEvent(new Kind(type, { ...init, ...position, bubbles: true }))
+  if (type === 'pointerdown') down.set(init.pointerId, init)
+  if (type === 'pointerup' || type === 'pointercancel') down.delete(init.pointerId)
+  play(type === 'wheel' ? new WheelEvent(type, init) : new PointerEvent(type, init))
 }
 
 onFrameMessage((message, reply) => {
   if (message.kind === 'pointer') replay(message, reply)
+  // The finger's lift will never be reported, and the laser would stay on.
+  if (message.kind === 'gone' && reply === touched?.reply) cancelTouches()
 })
 
 addEventListener(

@@ -2,7 +2,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { ShowStage } from '@/components/features/stage/ShowStage'
 import { Glyph } from '@/components/primitives/Glyph'
 import { Tappable } from '@/components/primitives/Tappable'
@@ -10,7 +10,7 @@ import { Type } from '@/components/primitives/Type'
 import { CAPTION } from '@/lib/console/layout'
 import { dialogs } from '@/platform/dialog'
 import { radius, size, space, usePalette } from '@/tokens/theme'
-import type { Rect } from '@/types/geometry'
+import type { Point, Rect } from '@/types/geometry'
 import { MOST_TEXT_SCALE } from './ToolButton'
 
 interface Props {
@@ -38,25 +38,21 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
   const moved = useSharedValue({ x: 0, y: 0 })
   useEffect(() => moved.set({ x: 0, y: 0 }), [moved, home.x, home.y])
 
-  function inBounds(by: { x: number; y: number }): { x: number; y: number } {
+  function inBounds({ x, y }: Point): Point {
     'worklet'
-    const { x, y } = moved.get()
-    return {
-      x: Math.max(least.x, Math.min(most.x, x + by.x)),
-      y: Math.max(least.y, Math.min(most.y, y + by.y)),
-    }
+    return { x: clamp(x, least.x, most.x), y: clamp(y, least.y, most.y) }
   }
 
   const drag = usePanGesture({
     minDistance: space.small,
     onUpdate({ changeX, changeY }) {
       'worklet'
-      moved.set(inBounds({ x: changeX, y: changeY }))
+      const { x, y } = inBounds(moved.get())
+      moved.set(inBounds({ x: x + changeX, y: y + changeY }))
     },
   })
   const position = useAnimatedStyle(() => {
-    moved.get()
-    const { x, y } = inBounds({ x: 0, y: 0 })
+    const { x, y } = inBounds(moved.get())
     return { transform: [{ translateX: x }, { translateY: y }] }
   })
 

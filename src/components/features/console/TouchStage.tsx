@@ -10,7 +10,7 @@ import { frameSize } from '@/lib/geometry/frame'
 import { frameInArea, framePoint, tapTurn, turningZones, UNZOOMED } from '@/lib/input/touch'
 import { currentId, currentPageId, linkAt, showAspect, showMode } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
-import { togglePanel, useConsole } from '@/stores/console'
+import { onMouseMove, toggleTools, useConsole } from '@/stores/console'
 import { dispatch } from '@/stores/show'
 import { output, space, usePalette } from '@/tokens/theme'
 import type { Point, Rect } from '@/types/geometry'
@@ -21,11 +21,9 @@ import { useStageGestures } from './useStageGestures'
 interface Props {
   show: Show
   box: Rect
-  /** A mouse moved over the stage, but not over a page, which it may be working. */
-  onMouseMove: () => void
 }
 
-export function TouchStage({ show, box, onMouseMove }: Props): ReactElement {
+export function TouchStage({ show, box }: Props): ReactElement {
   const palette = usePalette()
   const single = showMode(show) === 'single'
   const drawing = useConsole((state) => state.drawing)
@@ -43,7 +41,7 @@ export function TouchStage({ show, box, onMouseMove }: Props): ReactElement {
   const [gesture, twoFingers] = useStageGestures({
     ...{ area, frame, view, toolInHand },
     onView: (next) => setZoom({ subject, view: next }),
-    onTwoFingerTap: () => single && togglePanel('tools'),
+    onTwoFingerTap: toggleTools,
   })
 
   const inSight = !(single && show.blank)
@@ -58,8 +56,9 @@ export function TouchStage({ show, box, onMouseMove }: Props): ReactElement {
     else if (turn) dispatch({ action: turn })
   }
 
+  // Only the zones call up the bar: over a page the mouse is busy with the page.
   function onPointerMove({ nativeEvent }: PointerEvent): void {
-    if (nativeEvent.pointerType === 'mouse' && nativeEvent.buttons === 0) onMouseMove()
+    if (single && nativeEvent.pointerType === 'mouse' && nativeEvent.buttons === 0) onMouseMove()
   }
 
   const transform = [{ translateX: view.x }, { translateY: view.y }, { scale: view.scale }]
