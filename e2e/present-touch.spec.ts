@@ -165,7 +165,7 @@ test('under a crop and a pinch, taps, the laser and a dragged highlight land rig
     return points.map(([across, down]) => colourAt(pixels, across, down)[1])
   }
   await expect.poll(greens).toEqual([255, 255, 102, 102])
-  await button(phone, 'Highlight').tap()
+  await button(phone, 'Highlight').press('Enter')
   await expect.poll(greens).toEqual([255, 255, 255, 255])
   expect(await inPage(phone, () => taps)).toEqual([10, 7])
 })

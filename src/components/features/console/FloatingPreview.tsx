@@ -36,6 +36,8 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
   const most = { x: least.x + bounds.w - width, y: least.y + bounds.h - height }
 
   const moved = useSharedValue({ x: 0, y: 0 })
+  // A browser ends a drag that began on the button with a click, which is no press.
+  const dragged = useSharedValue(false)
   useEffect(() => moved.set({ x: 0, y: 0 }), [moved, home.x, home.y])
 
   function inBounds({ x, y }: Point): Point {
@@ -49,6 +51,10 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
       'worklet'
       const { x, y } = inBounds(moved.get())
       moved.set(inBounds({ x: x + changeX, y: y + changeY }))
+    },
+    onActivate() {
+      'worklet'
+      dragged.set(true)
     },
   })
   const position = useAnimatedStyle(() => {
@@ -85,7 +91,8 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
           <Tappable
             aria-label={collapsed ? 'Show Projector Preview' : 'Collapse Projector Preview'}
             aria-expanded={!collapsed}
-            onPress={() => setChosen(!collapsed)}
+            onPressIn={() => dragged.set(false)}
+            onPress={() => dragged.get() || setChosen(!collapsed)}
             style={[styles.button, !collapsed && styles.inCaption]}
           >
             <Glyph name={collapsed ? 'monitor' : 'minimize-2'} size={collapsed ? 20 : 14} />
