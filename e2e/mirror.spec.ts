@@ -257,7 +257,7 @@ test('Escape and lent keys reach the page, while Page Down still changes slides'
 }) => {
   const site = await serve({
     '/': `${BIG}<button onclick="box.showModal()">Open</button><dialog id="box">Hello</dialog><p id="log"></p>
-      <script>box.onclose = () => log.append('closed '); onkeydown = ({ key }) => key === 'ArrowRight' && log.append(key)</script>`,
+      <script>box.onclose = () => log.append('closed '); onkeydown = ({ key }) => void (key === 'ArrowRight' && log.append(key))</script>`,
     '/end': 'The end',
   })
   const output = await presentPages(phone, site.url, `${site.url}/end`)

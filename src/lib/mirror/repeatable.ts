@@ -2,7 +2,8 @@
 
 const ACTION_PATH =
   /\/(activate|callback|claim|confirm|invite|log-?out|magic|once|redeem|reset|unsubscribe|verify)\b/i
-const SECRET_NAME = /[?&#][\w.-]*(auth|code|key|nonce|otp|secret|sig|signature|ticket|token)=/i
+const SECRET_NAME =
+  /[?&#][\w.-]*(auth|code|key|nonce|otp|password|pwd|secret|sig|signature|ticket|token)=/i
 const RANDOM_VALUE = /=[\da-f-]{24,}(&|$)/i
 
 export function isRepeatable(address: string): boolean {

@@ -3,6 +3,7 @@ import { isField, readField } from './fields'
 import { stringify } from './line'
 
 const THUMBNAIL_SIDE = 24
+const RUN_LENGTH = 40
 const imagePrints = new WeakMap<Element, { source: string; print: string }>()
 
 function hash(text: string): number {
@@ -32,35 +33,54 @@ function imagePrint(image: HTMLImageElement): string {
   return imagePrints.get(image)!.print
 }
 
+/** Which edge of the screen the element lies wholly beyond. Null if none. */
+function edgePassed(element: Element, view: Window): string | null {
+  // The body may have scrolled away while what overflows it is in view.
+  if (!element.parentElement?.parentElement) return null
+  const { top, bottom, left, right, width, height } = element.getBoundingClientRect()
+  if (width === 0 || height === 0) return null
+  if (bottom < 0) return 'top'
+  if (right < 0) return 'left'
+  if (top > view.innerHeight) return 'bottom'
+  return left > view.innerWidth ? 'right' : null
+}
+
+/** The last of a run of siblings beyond the same edge. Only its ends are measured. */
+function endOfRun(first: Element, edge: string, view: Window): Element {
+  let last: Element | null = first
+  for (let step = 0; last && step < RUN_LENGTH; step++) last = last.nextElementSibling
+  return last && edgePassed(last, view) === edge ? last : first
+}
+
+function describeChildren(parent: ParentNode | null, view: Window, seen: unknown[]): boolean {
+  for (let node: Node | null | undefined = parent?.firstChild; node; node = node.nextSibling) {
+    if (node.nodeType === Node.TEXT_NODE) seen.push(node.nodeValue)
+    if (node.nodeType !== Node.ELEMENT_NODE) continue
+    const edge = edgePassed(node as Element, view)
+    if (edge) node = endOfRun(node as Element, edge, view)
+    else if (!describe(node as Element, view, seen)) return false
+  }
+  return true
+}
+
 /** Adds what the element shows to `seen`. False if it shows a frame that cannot be read. */
 function describe(element: Element, view: Window, seen: unknown[]): boolean {
-  const { top, bottom, left, right, width, height } = element.getBoundingClientRect()
-  const sized = width > 0 && height > 0
-  const away = bottom < 0 || right < 0 || top > view.innerHeight || left > view.innerWidth
-  // The body may have scrolled away while what overflows it is in view.
-  if (sized && away && element.parentElement?.parentElement) return true
-  if (!sized && view.getComputedStyle(element).display === 'none') return true
+  const { display, visibility } = view.getComputedStyle(element)
+  if (display === 'none') return true
 
   const { localName, scrollLeft, scrollTop } = element
   seen.push(localName, element.getAttribute('class'), element.getAttribute('style'))
   seen.push(element.hasAttribute('open'), Math.round(scrollLeft), Math.round(scrollTop))
   // A menu that `:hover` opens may differ in nothing else.
-  if (sized) seen.push(view.getComputedStyle(element).visibility)
+  seen.push(visibility)
   if (isField(element)) seen.push(stringify(readField(element)))
   if (localName === 'img') seen.push(imagePrint(element as HTMLImageElement))
   if (localName === 'canvas') seen.push(thumbnail(element as HTMLCanvasElement))
-  if (/^i?frame$/.test(localName) && width > 1 && height > 1) {
+  if (/^i?frame$/.test(localName) && element.clientWidth > 1 && element.clientHeight > 1) {
     const inner = (element as HTMLIFrameElement).contentDocument
     return !!inner?.documentElement && describe(inner.documentElement, inner.defaultView!, seen)
   }
-  for (const parent of [element.shadowRoot, element]) {
-    for (let node = parent?.firstChild; node; node = node.nextSibling) {
-      if (node.nodeType === Node.TEXT_NODE) seen.push(node.nodeValue)
-      if (node.nodeType === Node.ELEMENT_NODE && !describe(node as Element, view, seen))
-        return false
-    }
-  }
-  return true
+  return describeChildren(element.shadowRoot, view, seen) && describeChildren(element, view, seen)
 }
 
 /** Null where part of the screen belongs to another origin, so that no match can be proved. */

@@ -50,8 +50,8 @@ export function shareAnswers(leader: Leader): void {
   }
 
   wrap(window, 'fetch', async (fetch, _window, args) => {
-    const response = await fetch()
     const call = fetchCall(args)
+    const response = await fetch()
     const header = (name: string): string | null => response.headers.get(name)
     // A body that breaks off is the page's to handle; the follower just gets no answer.
     if (reachesServer(call)) {
