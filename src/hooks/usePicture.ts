@@ -1,8 +1,8 @@
 // A still picture to draw, kept up to date with what is wanted of it.
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { describeError } from '@/lib/errors'
 import { Withdrawn } from '@/lib/pictures/queue'
-import { loadPicture, pictureFile, putOnStage } from '@/stores/pictures'
+import { drawOnFrom, loadPicture, pictureFile } from '@/stores/pictures'
 import type { Picture, PictureSource, PictureWant, Urgency } from '@/types/picture'
 
 export interface PictureState {
@@ -12,8 +12,6 @@ export interface PictureState {
   settled: boolean
   /** Why the present want cannot be met, in words for the user. */
   error: string | null
-  /** Looks again, and redraws what is lost. For a Retry button. */
-  retry(): void
 }
 
 interface Outcome {
@@ -22,6 +20,9 @@ interface Outcome {
   picture: Picture | null
   error: string | null
 }
+
+/** A pinch changes the want at every frame, and only where it comes to rest is worth drawing. */
+const REST_MS = 150
 
 const NOTHING: Outcome = { sourceKey: null, wantKey: null, picture: null, error: null }
 
@@ -34,7 +35,7 @@ export function usePicture(
   const sourceKey = source && pictureFile(source, 'full')
   const wantKey = source && pictureFile(source, want)
   const [outcome, setOutcome] = useState(NOTHING)
-  const [attempt, setAttempt] = useState(0)
+  const last = useRef({ sourceKey, wantKey, changedAt: 0 })
 
   const load = useEffectEvent(async (signal: AbortSignal) => {
     if (!source) return
@@ -43,8 +44,8 @@ export function usePicture(
       if (!signal.aborted) setOutcome({ sourceKey, wantKey, picture, error: null })
     } catch (error) {
       if (signal.aborted || error instanceof Withdrawn) return
-      setOutcome((last) => {
-        const picture = last.sourceKey === sourceKey ? last.picture : null
+      setOutcome((old) => {
+        const picture = old.sourceKey === sourceKey ? old.picture : null
         return { sourceKey, wantKey, picture, error: describeError(error) }
       })
     }
@@ -52,21 +53,25 @@ export function usePicture(
 
   useEffect(() => {
     const wish = new AbortController()
-    void load(wish.signal)
-    return () => wish.abort()
-  }, [wantKey, urgency, attempt])
+    const changed = sourceKey === last.current.sourceKey && wantKey !== last.current.wantKey
+    const moving = changed && Date.now() - last.current.changedAt < REST_MS
+    last.current = { sourceKey, wantKey, changedAt: changed ? Date.now() : 0 }
+    const timer = moving ? setTimeout(() => load(wish.signal), REST_MS) : void load(wish.signal)
+    return () => {
+      clearTimeout(timer)
+      wish.abort()
+    }
+  }, [sourceKey, wantKey, urgency])
 
-  const file = source?.file
-  const pageNumber = source?.kind === 'pdfPage' ? source.pageNumber : 0
+  const onShown = useEffectEvent(() => source?.kind === 'pdfPage' && drawOnFrom(source))
   useEffect(() => {
-    if (file && urgency === 'shown') return putOnStage({ file, pageNumber })
-  }, [file, pageNumber, urgency])
+    if (urgency === 'shown') onShown()
+  }, [sourceKey, urgency])
 
   const picture = outcome.sourceKey === sourceKey ? outcome.picture : null
   return {
     picture,
     settled: picture !== null && picture.file === wantKey,
     error: outcome.wantKey === wantKey ? outcome.error : null,
-    retry: () => setAttempt((count) => count + 1),
   }
 }

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { repository } from '@/data/repository'
 import { describeError } from '@/lib/errors'
+import { makeRoomForShow } from '@/stores/pictures'
 import { dispatch, endShow, startShow, useShow } from '@/stores/show'
 import type { StackRoutes } from '@/types/routes'
 import { useScreenAwake } from './useScreenAwake'
@@ -22,6 +23,7 @@ export function useShowSession(route: StackRoutes['Present']): string | null {
   })
 
   useScreenAwake()
+  useEffect(() => makeRoomForShow(), [])
 
   useEffect(() => {
     if (!deck?.presentation || deck.slides.length === 0) return

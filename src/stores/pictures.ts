@@ -26,7 +26,7 @@ beforeFileRemoval(async (file) => {
   await forgetPdf(file)
 })
 
-export const { putOnStage } = queue
+export const { drawOnFrom, makeRoomForShow } = queue
 
 /** Where a picture is or will be, and for a PDF page how to look for it and make it. */
 interface Route extends Omit<Picture, 'uri'> {

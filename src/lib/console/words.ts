@@ -28,9 +28,13 @@ export function parseTalkMinutes(text: string): number | null {
   throw new Error(`Give a whole number of minutes, up to ${MAX_TALK_MINUTES}.`)
 }
 
-export function failureText(show: Show, pageFailure: PageFailure | null): string {
+export function failureText(
+  show: Show,
+  pageFailure: PageFailure | null,
+  pictureError: string | null,
+): string {
   if (currentPageId(show)) return describePageFailure(pageFailure ?? 'load')
   return currentSlide(show).type === 'video'
     ? 'This video could not be played.'
-    : 'This slide could not be drawn.'
+    : (pictureError ?? 'This slide could not be drawn.')
 }

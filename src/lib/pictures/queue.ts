@@ -16,8 +16,10 @@ export interface Job extends PagePlace {
 export interface RenderQueue {
   /** Rejects with `Withdrawn` when `signal` aborts; a job that nobody wants never starts. */
   run(job: Job, urgency: Urgency, signal?: AbortSignal): Promise<void>
-  /** Says that a page is on stage, until the returned function is called. */
-  putOnStage(page: PagePlace): () => void
+  /** Holds back less urgent work until the returned function is called. */
+  makeRoomForShow(): () => void
+  /** Background work goes on from this page, where the presenter is. */
+  drawOnFrom(page: PagePlace): void
   /** Withdraws a file's waiting jobs and waits for its running ones. */
   drain(file: string): Promise<void>
 }
@@ -35,7 +37,8 @@ interface Entry extends Job, Waiting {
 
 export function createRenderQueue(slots: number): RenderQueue {
   const entries = new Map<string, Entry>()
-  const staged = new Set<PagePlace>()
+  let shows = 0
+  let place: PagePlace | null = null
 
   async function start(entry: Entry): Promise<void> {
     const [outcome] = await Promise.allSettled([entry.work()])
@@ -50,7 +53,7 @@ export function createRenderQueue(slots: number): RenderQueue {
   function fill(): void {
     const waiting = [...entries.values()].filter((entry) => !entry.running)
     const running = entries.size - waiting.length
-    const next = pickNext(waiting, { slots, running, onStage: [...staged].pop() ?? null })
+    const next = pickNext(waiting, { slots, running, showing: shows > 0, place })
     if (!next) return
     next.running = start(next)
     fill()
@@ -81,14 +84,16 @@ export function createRenderQueue(slots: number): RenderQueue {
         fill()
       }),
 
-    putOnStage({ file, pageNumber }) {
-      const page = { file, pageNumber }
-      staged.add(page)
+    makeRoomForShow() {
+      shows += 1
       return () => {
-        staged.delete(page)
-        // A change of slide takes one page off and puts the next on in the same tick.
-        void Promise.resolve().then(fill)
+        shows -= 1
+        fill()
       }
+    },
+
+    drawOnFrom(page) {
+      place = page
     },
 
     async drain(file) {

@@ -57,7 +57,15 @@ export const documents: Documents = {
 
   async renderPage(file, page, width, options) {
     const password = passwords.get(file)
-    await freeWorker().ask({ kind: 'render', file, password, page, width, ...options })
+    const request = { kind: 'render', file, password, page, width, ...options } as const
+    const worker = freeWorker()
+    try {
+      await worker.ask(request)
+    } catch (error) {
+      if (!worker.ended) throw error
+      // The worker may be at fault rather than the page, which gets one clean start.
+      await startWorker(false).ask(request)
+    }
   },
 
   async close(file) {

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/primitives/Action'
 import { Glyph } from '@/components/primitives/Glyph'
 import { Type } from '@/components/primitives/Type'
+import { usePicture } from '@/hooks/usePicture'
 import { failureText } from '@/lib/console/words'
-import { currentId } from '@/lib/show/selectors'
+import { slidePicture } from '@/lib/deck/picture'
+import { currentId, currentSlide } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { usePage } from '@/stores/pages'
 import { dispatch } from '@/stores/show'
@@ -14,11 +16,12 @@ import { radius, size, space, usePalette } from '@/tokens/theme'
 export function FailureCard({ show }: { show: Show }): ReactElement {
   const palette = usePalette()
   const { failure } = usePage(currentId(show))
+  const { error } = usePicture(slidePicture(currentSlide(show)), 'full')
   return (
     <View style={[styles.card, { backgroundColor: palette.panel }]}>
       <Glyph name="alert-triangle" tone="warning" />
       <Type role="alert" style={styles.words}>
-        {failureText(show, failure)}
+        {failureText(show, failure, error)}
       </Type>
       <Action kind="filled" label="Retry" onPress={() => dispatch({ action: 'retry' })} />
     </View>
