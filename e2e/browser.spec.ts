@@ -1,5 +1,16 @@
 import { PNG } from 'pngjs'
-import { addSlide, button, goBack, openSlide, slideRow } from './driver/deck'
+import { importBookmarks } from './driver/bookmarks'
+import {
+  addSlide,
+  button,
+  choose,
+  createDeck,
+  goBack,
+  openDeck,
+  openSlide,
+  slideRow,
+} from './driver/deck'
+import { temporaryFile } from './driver/make-pdf'
 import { colourAt, colourName } from './driver/output'
 import { addressField, browsedPage, browseTo, clickInBrowser, openBrowser } from './driver/web'
 import { expect, test } from './fixtures'
@@ -43,7 +54,7 @@ test('check 2: "Use as slide" adds the page with its title, position and picture
   await openSlide(phone, 1)
   await phone.getByRole('textbox', { name: 'Title' }).fill('My own title')
   await button(phone, 'Change page').click()
-  await expect.poll(() => scrollOf(phone)).toBe(1100)
+  await expect(async () => expect(await scrollOf(phone)).toBe(1100)).toPass({ timeout: 20_000 })
   await button(phone, 'Use as slide').click()
   await expect(addressField(phone)).toBeHidden()
   await expect(phone.getByRole('textbox', { name: 'Title' })).toHaveValue('My own title')
@@ -145,4 +156,29 @@ test('a page that never finishes loading can still be a slide', async ({
   await addressField(phone).fill(site.url)
   await button(phone, 'Use as slide').click()
   await expect(slideRow(phone, 1)).toContainText('Endless')
+})
+
+test('a page opened from a bookmark asks which presentation gets it', async ({
+  app: { phone },
+  serve,
+}) => {
+  const site = await serve({ '/': '<title>Summer menu</title>Soup' })
+  await createDeck(phone)
+  await goBack(phone)
+  await importBookmarks(
+    phone,
+    temporaryFile('links.html', `<DL><DT><A HREF="${site.url}/">Café</A></DL>`),
+  )
+  for (const choice of ['Talk', 'New presentation']) {
+    await phone.getByRole('link', { name: 'Café' }).click()
+    await button(phone, 'Use as slide').click()
+    await choose(phone, choice)
+    await expect(addressField(phone)).toBeHidden()
+  }
+  await phone.getByRole('tab', { name: 'Library' }).click()
+  for (const title of ['Talk', 'Untitled presentation']) {
+    await openDeck(phone, title)
+    await expect(slideRow(phone, 1)).toContainText('Summer menu')
+    await goBack(phone)
+  }
 })

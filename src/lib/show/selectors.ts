@@ -3,6 +3,7 @@ import { SLIDE_PART } from '@/lib/deck/picture'
 import { outputAspect } from '@/lib/geometry/frame'
 import { placeSlide, toSource, type SlidePlacement } from '@/lib/geometry/placement'
 import { contains, nest } from '@/lib/geometry/rect'
+import { isWebAddress } from '@/lib/web/address'
 import type { PageLink, Slide } from '@/types/deck'
 import type { Point } from '@/types/geometry'
 import type { Content, Layer } from '@/types/stage'
@@ -73,6 +74,6 @@ export function linkAt(show: Show, point: Point): PageLink | null {
   if (!onSlide) return null
   const onPage = nest({ ...onSlide, w: 0, h: 0 }, SLIDE_PART[pdf.notesSide])
   const leads = (link: PageLink): boolean =>
-    'url' in link ? /^https?:\/\//i.test(link.url) : linkedIndex(show, link.pageNumber) !== null
+    'url' in link ? isWebAddress(link.url) : linkedIndex(show, link.pageNumber) !== null
   return pdf.links.findLast((link) => contains(link.rect, onPage) && leads(link)) ?? null
 }
