@@ -12,7 +12,7 @@ import {
   unplug,
 } from './driver/output'
 import { addPreset } from './driver/presets'
-import { endShow, expectMode, position, present } from './driver/show'
+import { endShow, expectMode, openTools, position, present } from './driver/show'
 import { addWebSlide } from './driver/web'
 import { expect, test } from './fixtures'
 
@@ -238,4 +238,22 @@ test('a render error leaves the output black, and the show goes on from the same
   await expect.poll(() => colourOn(output)).toBe('blue')
   await endShow(phone)
   await expect.poll(() => output.isClosed()).toBe(true)
+})
+
+test.describe('on a laptop with a projector', () => {
+  test.use({ appOptions: { screens: '{0,0 1280x800}{1280,0 1024x768}' } })
+
+  test('the output opens full-screen on the other screen, with no cursor', async ({ app: { phone } }) => {
+    await createDeck(phone)
+    await addColourImage(phone, 'red')
+    await present(phone)
+    await openTools(phone)
+    const [output] = await Promise.all([phone.waitForEvent('popup'), button(phone, 'Open output window').click()])
+    await expectMode(phone, 'dual')
+
+    const place = () => phone.evaluate(async () => (await chrome.windows.getAll()).at(-1))
+    await expect.poll(place).toMatchObject({ state: 'fullscreen', left: 1280, width: 1024, height: 768 })
+    await expect.poll(() => output.getByTestId('stage').boundingBox()).toMatchObject({ width: 1024, height: 768 })
+    await expect(output.locator('body')).toHaveCSS('cursor', 'none')
+  })
 })

@@ -16,6 +16,8 @@ export interface LaunchOptions {
   touch?: boolean
   /** A folder to keep. Without it the profile is fresh, and removed on close. */
   profile?: string
+  /** Screens to put real-sized windows on, in place of `viewport`: `{0,0 800x600}{800,0 800x600}`. */
+  screens?: string
 }
 
 export interface RunningApp {
@@ -31,15 +33,16 @@ export async function launchApp({
   viewport = PHONE,
   touch,
   profile,
+  screens,
 }: LaunchOptions = {}): Promise<RunningApp> {
   const extension = ensureBuilt()
   const folder = profile ?? fs.mkdtempSync(path.join(os.tmpdir(), 'web-presentation-'))
   const context = await chromium.launchPersistentContext(folder, {
     executablePath: ensureBrowser(),
-    viewport,
+    viewport: screens ? null : viewport,
     hasTouch: touch,
     ignoreDefaultArgs: ['--disable-extensions'],
-    args: [...BROWSER_FLAGS, '--disable-quic', '--disable-sync', LOOPBACK_ONLY],
+    args: [...BROWSER_FLAGS, '--disable-quic', '--disable-sync', LOOPBACK_ONLY, ...(screens ? [`--screen-info=${screens}`] : [])],
   })
   const devtools = await context.browser()!.newBrowserCDPSession()
   await devtools.send('Extensions.loadUnpacked', { path: extension })

@@ -1,5 +1,5 @@
 // A live web page on a stage. It is laid out at one size everywhere; only its scale differs.
-import { useLayoutEffect, type ReactElement } from 'react'
+import { useLayoutEffect, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { LivePage } from '@/components/features/web/LivePage'
 import { webViewport } from '@/lib/geometry/frame'
@@ -9,8 +9,10 @@ import type { ContentProps } from './types'
 /** A phone's web view zooms no further than this, so a closer crop stretches the view. */
 const MAX_VIEW_SCALE = 5
 
-export function PageContent(props: ContentProps & { aspect: number }): ReactElement | null {
+export function PageContent(props: ContentProps & { aspect: number }): ReactElement {
   const { id, aspect, size, active, role, onStatus } = props
+  // Kept, since a link's page stays in sight after the show has left it, until the next is ready.
+  const [address] = useState(() => role.addressOf?.(id))
   const status = usePages((pages) => {
     const { failure, leaderReady, followerReady } = pageStatus(id, pages)
     if (failure) return 'failed'
@@ -22,7 +24,6 @@ export function PageContent(props: ContentProps & { aspect: number }): ReactElem
   const wanted = size.width / viewport.width
   const scale = Math.min(wanted, MAX_VIEW_SCALE)
   const shared = { pageId: id, viewport, scale, active }
-  const address = role.addressOf?.(id)
   return (
     <View
       collapsable={false}
