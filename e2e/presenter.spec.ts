@@ -2,13 +2,13 @@ import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import AxeBuilder from '@axe-core/playwright'
-import { expectPage, expectSlide, SMALL_DISPLAY } from './driver/console'
+import { expectLaser, expectPage, expectSlide, SMALL_DISPLAY } from './driver/console'
 import { button, choose, createDeck, openDeck, setNotes } from './driver/deck'
 import { importFile } from './driver/import'
 import { launchApp } from './driver/launch'
 import { makePdf, readPageNumber } from './driver/make-pdf'
 import { pageView } from './driver/mirror'
-import { plugDisplay, unplug } from './driver/output'
+import { colourOn, plugDisplay, unplug } from './driver/output'
 import { endShow, expectMode, openTools, position, present, rehearse } from './driver/show'
 import { addWebSlide, clickInView } from './driver/web'
 import { expect, test } from './fixtures'
@@ -162,6 +162,24 @@ test('a page outlives plugging and rotation, and has Back, Reload and Reset', as
   const page = view.contentFrame()
   const marked = () => page.locator('body').evaluate(() => window.marked)
   await page.getByText('To /second').evaluate(() => (window.marked = true))
+
+  await test.step('on one screen a held mouse is the laser, and a moved one finds the tools', async () => {
+    await button(phone, 'Hide').click()
+    await expect.poll(() => colourOn(phone)).toBe('white')
+    await phone.mouse.move(117, 422)
+    await phone.mouse.down()
+    await expectLaser(phone, { x: 0.3, y: 0.5 })
+    await phone.mouse.move(234, 422)
+    await expectLaser(phone, { x: 0.6, y: 0.5 })
+    await phone.mouse.up()
+    await expectLaser(phone, null)
+    await expect(async () => {
+      await phone.mouse.move(100, 100)
+      await phone.mouse.move(200, 100)
+      await button(phone, 'Tools').click({ timeout: 2000 })
+    }).toPass()
+    await expect(phone.getByRole('dialog', { name: 'Tools' })).toBeVisible()
+  })
 
   const output = await plugDisplay(phone, SMALL_DISPLAY)
   for (const [width, height] of [

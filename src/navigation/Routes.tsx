@@ -25,6 +25,7 @@ const PRESENTING = {
   gestureEnabled: false,
   animation: 'fade',
   autoHideHomeIndicator: true,
+  navigationBarHidden: true,
 } as const
 
 function Tabs(): ReactElement {

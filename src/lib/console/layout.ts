@@ -128,7 +128,8 @@ export function consoleLayout(safe: Rect, aspect: number, hasSlideBar: boolean):
   const area = { x: safe.x + GAP, y: safe.y + GAP, w: safe.w - 2 * GAP, h: safe.h - 2 * GAP }
   const bar = hasSlideBar ? size.target : 0
   if (safe.w < safe.h * 1.1) return portrait(area, aspect, bar)
-  return safe.h < 520 ? landscape(area, aspect) : wide(area, aspect, bar)
+  if (safe.h < 540) return landscape(area, aspect)
+  return safe.w < 760 ? portrait(area, aspect, bar) : wide(area, aspect, bar)
 }
 
 /** The part of `box` that is left in sight above a keyboard whose top is at `y`. */

@@ -36,15 +36,20 @@ function play(event: Event): void {
   touched?.views.find((view) => view.isConnected)?.dispatchEvent(event)
 }
 
-function touch({ screen, inPage }: FramePointer, reply: Reply): void {
+function touch(reply: Reply): void {
   const frame = pageOnTop()
   touched = frame ? { views: withAncestors(frame), reply } : null
-  if (!frame) return
   // The gesture library captures each pointer, which throws for one that is not the app's own.
-  Object.assign(frame, { setPointerCapture() {}, releasePointerCapture() {} })
-  // Later moves go by screen position, which holds still while a pinch scales the frame.
-  const { x, y, width, height } = frame.getBoundingClientRect()
-  if (inPage) learnOrigin(screen, { x: x + inPage.x * width, y: y + inPage.y * height })
+  if (frame) Object.assign(frame, { setPointerCapture() {}, releasePointerCapture() {} })
+}
+
+function locate({ type, screen, inPage, init }: FramePointer): Point {
+  const box = touched?.views[0]?.getBoundingClientRect()
+  // A finger's moves go by screen position, which holds still while a pinch scales the frame.
+  if (box && inPage && (type === 'pointerdown' || init.pointerType !== 'touch')) {
+    learnOrigin(screen, { x: box.x + inPage.x * box.width, y: box.y + inPage.y * box.height })
+  }
+  return { x: screen.x - origin.x, y: screen.y - origin.y }
 }
 
 function cancelTouches(): void {
@@ -54,15 +59,11 @@ function cancelTouches(): void {
 }
 
 function replay(copy: FramePointer, reply: Reply): void {
-  const { type, screen } = copy
+  const { type } = copy
   if (touched && !touched.views[0]?.isConnected) cancelTouches()
-  if (type === 'pointerdown' || !touched) touch(copy, reply)
-  const init = {
-    ...copy.init,
-    clientX: screen.x - origin.x,
-    clientY: screen.y - origin.y,
-    bubbles: true,
-  }
+  if (type === 'pointerdown' || !touched) touch(reply)
+  const { x, y } = locate(copy)
+  const init = { ...copy.init, clientX: x, clientY: y, bubbles: true }
   if (type === 'pointerdown') down.set(init.pointerId, init)
   if (type === 'pointerup' || type === 'pointercancel') down.delete(init.pointerId)
   play(type === 'wheel' ? new WheelEvent(type, init) : new PointerEvent(type, init))

@@ -52,6 +52,10 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
       const { x, y } = inBounds(moved.get())
       moved.set(inBounds({ x: x + changeX, y: y + changeY }))
     },
+    onBegin() {
+      'worklet'
+      dragged.set(false)
+    },
     onActivate() {
       'worklet'
       dragged.set(true)
@@ -91,8 +95,7 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
           <Tappable
             aria-label={collapsed ? 'Show Projector Preview' : 'Collapse Projector Preview'}
             aria-expanded={!collapsed}
-            onPressIn={() => dragged.set(false)}
-            onPress={() => dragged.get() || setChosen(!collapsed)}
+            onPress={() => (dragged.get() ? dragged.set(false) : setChosen(!collapsed))}
             style={[styles.button, !collapsed && styles.inCaption]}
           >
             <Glyph name={collapsed ? 'monitor' : 'minimize-2'} size={collapsed ? 20 : 14} />

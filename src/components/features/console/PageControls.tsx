@@ -12,20 +12,23 @@ export function PageControls({ show, pageId }: { show: Show; pageId: string }): 
   return (
     <>
       <ToolButton
+        tile
         label="Back"
         icon="arrow-left"
         disabled={!canGoBack && !show.link}
         onPress={() => dispatch({ action: 'back' })}
       />
-      <ToolButton label="Reload" icon="rotate-cw" onPress={() => page(pageId).reload()} />
-      <ToolButton label="Reset" icon="home" onPress={() => dispatch({ action: 'reset' })} />
+      <ToolButton tile label="Reload" icon="rotate-cw" onPress={() => page(pageId).reload()} />
+      <ToolButton tile label="Reset" icon="home" onPress={() => dispatch({ action: 'reset' })} />
       <ToolButton
+        tile
         label="Keys to page"
         icon="move"
         on={keysToPage}
         onPress={() => useConsole.setState({ keysToPage: !keysToPage })}
       />
       <ToolButton
+        tile
         label="Type"
         icon="type"
         on={panel === 'keypad'}

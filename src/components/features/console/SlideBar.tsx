@@ -84,7 +84,7 @@ export function SlideBar({ show, style }: Pick<ViewProps, 'style'> & { show: Sho
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', gap: space.tight },
+  row: { flexGrow: 1, alignItems: 'center', gap: space.tight },
   // As wide for either word, so that its neighbours hold still.
   play: { minWidth: 2 * space.page },
   words: { paddingHorizontal: space.tight },
