@@ -1,7 +1,7 @@
 // Gives a document its part in the mirror: the leader on the phone, or a follower on the output.
 import type { Boot } from '@/lib/mirror/wire'
 import { lineTo } from './common/line'
-import { watchShadowRoots } from './common/roots'
+import { watchRoots } from './common/roots'
 import { watchCanvases } from './common/media'
 import { follow } from './follower/follow'
 import { lead } from './leader/lead'
@@ -9,7 +9,7 @@ import type { Connection } from './surface'
 
 export function startMirror(connection: Connection): void {
   const boot: Boot = JSON.parse(connection.boot)
-  watchShadowRoots()
+  watchRoots()
   watchCanvases()
   if (boot.role === 'leader') lead(lineTo(connection))
   if (boot.role === 'follower') follow(lineTo(connection), boot)

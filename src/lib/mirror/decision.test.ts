@@ -28,7 +28,7 @@ const happening = fc.oneof(
 
 const after = (state, ...happenings) =>
   happenings.map((it) => (typeof it === 'string' ? { type: it } : it)).reduce(decide, state)
-const at = (address) => ({ type: 'address', address })
+const at = (address) => ({ type: 'address', address, moving: false })
 const media = (kind) => ({ type: 'media', media: kind })
 const [SAME, DIFFERENT] = [true, false].map((same) => ({ type: 'verdict', same }))
 const PLUG = [
@@ -39,8 +39,8 @@ const LOADING = after(UNDECIDED, ...PLUG, at(HOME), 'loaded')
 const LIVE = after(LOADING, 'liveReady', SAME)
 
 /** Checks `rule` at each step of many runs. */
-function always(rule) {
-  fc.assert(
+async function always(rule) {
+  await fc.assert(
     fc.property(
       fc.constantFrom(UNDECIDED, LIVE),
       fc.array(happening, { maxLength: 60, size: 'max' }),
@@ -80,10 +80,10 @@ describe('whatever happens', () => {
     }))
 
   it('never leaves the output empty while it has a stream', () =>
-    always((state) => expect(shownView(state) === null && state.streamPainted).toBe(false)))
+    always((state) => void expect(shownView(state) === null && state.streamPainted).toBe(false)))
 
   it('keeps no live view without a display', () =>
-    always((state) => expect(!state.plugged && state.live !== null).toBe(false)))
+    always((state) => void expect(!state.plugged && state.live !== null).toBe(false)))
 })
 
 it('streams until the live view matches, and for good once it has missed an input', () => {

@@ -15,14 +15,14 @@ const node = (id, tagName, attributes, ...childNodes) => ({
   childNodes,
 })
 
-it('ignores anything that is not one of its messages', () => {
+it('ignores anything that is not one of its messages', async () => {
   const changed = vi.fn()
   const relay = new Relay(changed)
   const nearMiss = fc.record({
     type: fc.constantFrom('hello', 'input', 'stream', 'check', 'next'),
     seed: fc.string(),
   })
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.oneof(
         fc.string(),
@@ -83,9 +83,9 @@ it('rewrites state selectors, but not escaped names or media features', () => {
   )
 })
 
-it('leaves no password in any text', () => {
+it('leaves no password in any text', async () => {
   const secret = fc.string({ minLength: 4 })
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string(), secret, fc.string(), (before, password, after) => {
       expect(redact(before + password + after, [password])).not.toContain(password)
     }),

@@ -39,10 +39,28 @@ export function listen(types: string[], listener: (event: Event) => void): void 
   })
 }
 
+/** Searching a large page at every keystroke would be most of the mirror's cost, so results are kept. */
+const found = new Map<string, Element[]>()
+const structure = new MutationObserver(noteChanges)
+
+function noteChanges(changes: MutationRecord[]): void {
+  const onlyText = ({ type, addedNodes, removedNodes }: MutationRecord): boolean =>
+    type === 'childList' &&
+    [...addedNodes, ...removedNodes].every((node) => node.nodeType === Node.TEXT_NODE)
+  if (found.size > 0 && !changes.every(onlyText)) found.clear()
+}
+
+/** `selector` may name tags and the `popover` attribute, whose changes are watched. */
 export function findAll<Found extends Element>(selector: string): Found[] {
-  return [...liveRoots()]
-    .flatMap((root) => [...root.querySelectorAll<Found>(selector)])
-    .filter((element) => element.isConnected && element.ownerDocument.defaultView)
+  noteChanges(structure.takeRecords())
+  if (!found.has(selector)) {
+    found.set(
+      selector,
+      [...liveRoots()].flatMap((root) => [...root.querySelectorAll(selector)]),
+    )
+  }
+  const elements = found.get(selector) as Found[]
+  return elements.filter((element) => element.isConnected && element.ownerDocument.defaultView)
 }
 
 export const targetOf = (event: Event): Element => event.composedPath()[0] as Element
@@ -60,8 +78,12 @@ export function isOnScreen(element: Element, margin = 0): boolean {
   return width > 0 && bottom > -y && right > -x && top < innerHeight + y && left < innerWidth + x
 }
 
-/** A closed shadow root could be neither streamed nor checked, so each is made open. */
-export function watchShadowRoots(): void {
+export function watchRoots(): void {
+  eachRoot((root) => {
+    found.clear()
+    structure.observe(root, { subtree: true, childList: true, attributeFilter: ['popover'] })
+  })
+  // A closed shadow root could be neither streamed nor checked, so each is made open.
   wrap(Element.prototype, 'attachShadow', (attach, _host, args) => {
     args[0] = { ...args[0], mode: 'open' }
     const root = attach()

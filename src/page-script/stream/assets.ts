@@ -31,8 +31,8 @@ export function streamAssets(recording: Recording, leader: Leader): () => Promis
   }
 
   function sweep(): Promise<unknown> {
-    for (const { href, baseURI } of findAll<SVGUseElement>('use[*|href]:not([*|href^="#"])')) {
-      note(new URL(href.baseVal, baseURI).href, true)
+    for (const { href, baseURI } of findAll<SVGUseElement>('use')) {
+      if (/^[^#]/.test(href.baseVal)) note(new URL(href.baseVal, baseURI).href, true)
     }
     return Promise.all([...urls].map(send))
   }
