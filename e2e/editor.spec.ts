@@ -10,7 +10,7 @@ import {
   slideRow,
   pageOrder,
 } from './driver/deck'
-import { importFile, pickFiles } from './driver/import'
+import { importFile, importJobs, pickFiles, startImport } from './driver/import'
 import { makeImage, makeVideo } from './driver/make-media'
 import { makePdf, temporaryFile } from './driver/make-pdf'
 import { endShow, openTools, position } from './driver/show'
@@ -177,4 +177,13 @@ test('a web slide’s page is changed, and Slide Detail says when it cannot load
   await context.setOffline(false)
   await expect(phone.getByRole('alert')).toHaveText('The page could not be loaded.')
   await expect(button(phone, 'Retry')).toBeVisible()
+})
+
+test('many files picked at once wait behind one line', async ({ app: { phone } }) => {
+  const wide = await makePdf(1, { name: 'notes beside.pdf', size: [1920, 540] })
+  // The first file's question holds the others back.
+  await startImport(phone, Array<string>(6).fill(wide))
+  await expect(phone.getByRole('dialog')).toBeVisible()
+  await expect(phone.getByText('4 more files')).toBeVisible()
+  await expect(importJobs(phone)).toHaveCount(2)
 })

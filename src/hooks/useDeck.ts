@@ -40,13 +40,14 @@ export function useSlide(id: string | undefined): UseQueryResult<Slide | null> {
 }
 
 /** Shows the new order at once, since a dropped row must not jump back while it is saved. */
-export function moveSlide(deck: Presentation, from: number, to: number): void {
-  const queryKey = ['presentation', deck.id]
-  const slideIds = [...deck.slideIds]
-  const [id] = slideIds.splice(from, 1)
-  if (!id) return
-  slideIds.splice(to, 0, id)
-  queryClient.setQueryData(queryKey, { ...deck, slideIds })
+export function moveSlide(presentationId: string, id: string, to: number): void {
+  const queryKey = ['presentation', presentationId]
+  queryClient.setQueryData<Presentation | null>(queryKey, (deck) => {
+    if (!deck) return deck
+    const slideIds = deck.slideIds.filter((other) => other !== id)
+    slideIds.splice(to, 0, id)
+    return { ...deck, slideIds }
+  })
   repository.slides.move(id, to).catch((error: unknown) => {
     reportFailure('The slide was not moved')(error)
     void queryClient.invalidateQueries({ queryKey })

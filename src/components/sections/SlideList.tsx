@@ -4,14 +4,11 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import type { FlatList } from 'react-native'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
-import { AddSlideSheet } from '@/components/features/deck/AddSlideSheet'
 import { useCardList } from '@/components/features/deck/Card'
 import { SlideCard } from '@/components/features/deck/SlideCard'
-import { DeleteSlideSheet, MoveSlideSheet } from '@/components/features/deck/SlideSheets'
-import { MenuSheet } from '@/components/primitives/MenuSheet'
+import { SlideMenu } from '@/components/features/deck/SlideMenu'
 import { moveSlide } from '@/hooks/useDeck'
 import { useSheet } from '@/hooks/useSheet'
-import { slideName } from '@/lib/deck/words'
 import type { Presentation, Slide } from '@/types/deck'
 
 /** The list's own gesture would take a sideways swipe that is meant to go back. */
@@ -38,49 +35,19 @@ export function SlideList({ deck }: { deck: Presentation }): ReactElement {
     scroller.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false })
   }, [slideIds])
 
+  // Both stay the same function, so that a change to the deck redraws only the rows that it moves.
   const open = useCallback(
     (slideId: string) => navigation.navigate('SlideDetail', { presentationId, slideId }),
     [navigation, presentationId],
   )
 
-  function openMenu(slide: Slide): void {
-    const index = slideIds.indexOf(slide.id)
-    const moveTo = (to: number): void => moveSlide(deck, index, to)
-    const present = (): void =>
-      navigation.navigate('Present', { presentationId, index, rehearse: false })
-    const insert = (): void =>
+  const openMenu = useCallback(
+    (slide: Slide) =>
       openSheet((close) => (
-        <AddSlideSheet
-          title={`Insert after slide ${index + 1}`}
-          placement={{ presentationId, afterSlideId: slide.id }}
-          onClose={close}
-        />
-      ))
-    const askPosition = (): void =>
-      openSheet((close) => (
-        <MoveSlideSheet slideCount={slideIds.length} onMove={moveTo} onClose={close} />
-      ))
-    const remove = (): void =>
-      openSheet((close) => <DeleteSlideSheet slide={slide} onClose={close} />)
-    openSheet((close) => (
-      <MenuSheet
-        title={slideName(slide)}
-        items={[
-          { label: 'Present from here', icon: 'play', onPress: present },
-          { label: 'Insert after', icon: 'plus', onPress: insert },
-          index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveTo(index - 1) },
-          index < slideIds.length - 1 && {
-            label: 'Move down',
-            icon: 'arrow-down',
-            onPress: () => moveTo(index + 1),
-          },
-          slideIds.length > 2 && { label: 'Move to position', icon: 'hash', onPress: askPosition },
-          { label: 'Delete', icon: 'trash-2', danger: true, onPress: remove },
-        ]}
-        onClose={close}
-      />
-    ))
-  }
+        <SlideMenu slide={slide} slideIds={listed.current} openSheet={openSheet} onClose={close} />
+      )),
+    [openSheet],
+  )
 
   return (
     <>
@@ -96,7 +63,7 @@ export function SlideList({ deck }: { deck: Presentation }): ReactElement {
         renderItem={({ item, index }) => (
           <SlideCard id={item} index={index} onOpen={open} onMenu={openMenu} />
         )}
-        onReorder={({ from, to }) => moveSlide(deck, from, to)}
+        onReorder={({ from, to }) => moveSlide(presentationId, slideIds[from]!, to)}
       />
       {sheet}
     </>

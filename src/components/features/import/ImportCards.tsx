@@ -6,6 +6,7 @@ import { Glyph } from '@/components/primitives/Glyph'
 import { GlyphAction } from '@/components/primitives/GlyphAction'
 import { Meter } from '@/components/primitives/Meter'
 import { Type } from '@/components/primitives/Type'
+import { countOf } from '@/lib/deck/words'
 import { dismissNotice, type ImportJob, type ImportNotice } from '@/stores/import/state'
 import { radius, space, usePalette } from '@/tokens/theme'
 
@@ -24,6 +25,25 @@ export function JobCard({ job }: { job: ImportJob }): ReactElement {
         </Type>
       </View>
       <Action label="Cancel" disabled={!job.cancel} onPress={() => job.cancel?.()} />
+    </View>
+  )
+}
+
+/** Stands for the files that have no card of their own yet. */
+export function QueueCard({
+  count,
+  onCancel,
+}: {
+  count: number
+  onCancel: () => void
+}): ReactElement {
+  const palette = usePalette()
+  return (
+    <View style={[styles.card, { borderColor: palette.lineStrong }]}>
+      <Type tone="textSoft" style={styles.words}>
+        {countOf(count, 'more file')}
+      </Type>
+      <Action label="Cancel all" onPress={onCancel} />
     </View>
   )
 }

@@ -2,11 +2,14 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { useImports, type ImportJob } from '@/stores/import/state'
+import { cancelImports, useImports, type ImportJob } from '@/stores/import/state'
 import { space } from '@/tokens/theme'
-import { JobCard, NoticeCard } from './ImportCards'
+import { JobCard, NoticeCard, QueueCard } from './ImportCards'
 import { PasswordSheet } from './PasswordSheet'
 import { SplitSheet } from './SplitSheet'
+
+/** A card for each of many files would make every step of their import redraw them all. */
+const LISTED_JOBS = 2
 
 export function ImportStatus({ presentationId }: { presentationId: string }): ReactElement | null {
   // A screen under a running show must neither redraw nor raise a sheet over it.
@@ -24,9 +27,15 @@ function Status({ presentationId }: { presentationId: string }): ReactElement | 
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />
       ))}
-      {jobs.map((job) => (
+      {jobs.slice(0, LISTED_JOBS).map((job) => (
         <JobCard key={job.id} job={job} />
       ))}
+      {jobs.length > LISTED_JOBS && (
+        <QueueCard
+          count={jobs.length - LISTED_JOBS}
+          onCancel={() => cancelImports(presentationId)}
+        />
+      )}
       {asking && <QuestionSheet key={asking.id} job={asking} />}
     </ScrollView>
   )
