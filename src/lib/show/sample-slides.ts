@@ -40,7 +40,7 @@ export function videoSlide(id: string, options: Partial<VideoOptions> = {}): Sli
 }
 
 export function pdfSlide(pageNumber: number, page: Partial<Slide['pdf']> = {}): Slide {
-  const read = { title: PRIVATE, notes: PRIVATE, text: PRIVATE }
+  const read = { title: PRIVATE, notes: PRIVATE }
   return slide(`page${pageNumber}`, {
     type: 'docPage',
     sourceRef: 'files/talk.pdf',

@@ -25,6 +25,7 @@ const copyFolders = (): Directory[] => [
 
 /** Names, since iOS spells the same folder with and without `/private`. */
 const inUse = new Set<string>()
+/** Read once, so that the file that started the app is offered once. */
 let launchUrl: string | null | undefined
 
 function hold(file: PickedFile): PickedFile {

@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto'
 import { expect, test, vi } from 'vitest'
 import { nodeConnection } from '@/data/memory-repository'
 
+// Each test starts the app some fifty times.
+vi.setConfig({ testTimeout: 120_000 })
+
 const never = new Promise(() => {})
 const JPEG = Uint8Array.from([0xff, 0xd8, 0xff, 0xd9])
 
