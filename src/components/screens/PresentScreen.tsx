@@ -1,6 +1,6 @@
 // A running show, in the colours of a dark room.
 import { StatusBar } from 'expo-status-bar'
-import { useState, type ReactElement } from 'react'
+import { memo, useDeferredValue, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/primitives/Action'
 import { EmptyState } from '@/components/primitives/EmptyState'
@@ -11,16 +11,19 @@ import { output, PaletteContext, palettes } from '@/tokens/theme'
 import type { Size } from '@/types/geometry'
 import type { ScreenProps } from '@/types/routes'
 
+const Console = memo(ShowConsole)
+
 export function PresentScreen({ route, navigation }: ScreenProps<'Present'>): ReactElement {
   const problem = useShowSession(route.params)
-  const show = useShow((store) => store.show)
+  // The stages follow the show themselves, and paint a move before the controls catch up.
+  const show = useDeferredValue(useShow((store) => store.show))
   // Measured, since with a display connected iOS may give that display's size as the window's.
   const [screen, setScreen] = useState<Size>()
   return (
     <PaletteContext value={palettes.ink}>
       <StatusBar hidden style="light" />
       <View style={styles.screen} onLayout={({ nativeEvent }) => setScreen(nativeEvent.layout)}>
-        {show && screen && <ShowConsole show={show} screen={screen} />}
+        {show && screen && <Console show={show} screen={screen} />}
         {!show && problem && (
           <EmptyState icon="alert-circle" title="The show cannot start" message={problem}>
             <Action label="Back" onPress={navigation.goBack} />

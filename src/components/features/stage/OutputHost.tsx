@@ -1,5 +1,5 @@
 // Draws the show in the external display's window. It is black when there is nothing, or an error.
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { displayWindow } from '@/platform/output-display'
 import { useOutput } from '@/stores/output'
@@ -8,12 +8,17 @@ import { reportFailure } from '@/stores/toasts'
 import { ErrorBoundary } from './ErrorBoundary'
 import { LaserDot } from './LaserDot'
 import { Stage } from './Stage'
+import type { StageRole } from './types'
 
 export function OutputHost(): ReactElement | null {
   const { display, slideState } = useOutput()
   const interrupted = useShow((store) => store.interrupted)
+  const pixelRatio = display?.pixelRatio ?? 1
+  const role = useMemo<StageRole>(
+    () => ({ pageView: 'follower', isLive: true, pixelRatio, onReport: dispatch }),
+    [pixelRatio],
+  )
   if (!display) return null
-  const { size, pixelRatio } = display
   return (
     <displayWindow.Portal>
       <View style={styles.untouchable}>
@@ -24,8 +29,8 @@ export function OutputHost(): ReactElement | null {
           {slideState && !interrupted && (
             <Stage
               state={slideState}
-              size={size}
-              role={{ pageView: 'follower', isLive: true, pixelRatio, onReport: dispatch }}
+              size={display.size}
+              role={role}
               overlay={(frame) => <LaserDot frame={frame} />}
             />
           )}

@@ -29,14 +29,15 @@ export function ShowStage({ view, size }: Props): ReactElement | null {
     () => show && (view === 'phone' ? phoneState(show) : previewState(show)),
     [show, view],
   )
-  if (!show || !state) return null
-
-  const mode = showMode(show)
-  const pixelRatio = PixelRatio.get()
-  const role: StageRole =
-    view === 'phone'
+  const mode = show && showMode(show)
+  const role = useMemo<StageRole>(() => {
+    const pixelRatio = PixelRatio.get()
+    return view === 'phone'
       ? { pageView: 'leader', isLive: mode !== 'dual', pixelRatio, addressOf, onReport: dispatch }
       : { pageView: 'preview', isLive: false, pixelRatio }
+  }, [view, mode])
+  if (!state) return null
+
   return (
     <Stage
       state={state}

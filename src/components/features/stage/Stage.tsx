@@ -3,6 +3,7 @@ import {
   useCallback,
   useDeferredValue,
   useEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -35,7 +36,8 @@ export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): R
   const covered = blank && !seeThroughBlank
   const status = current.content.kind === 'placeholder' ? 'failed' : statuses.get(current.id)
   const shown = useShownLayer(current, status ?? 'loading', covered)
-  const frame = frameSize(size, aspect)
+  const { width, height } = size
+  const frame = useMemo(() => frameSize({ width, height }, aspect), [width, height, aspect])
 
   const onStatus = useCallback((id: string, next: LayerStatus) => {
     setStatuses((known) => {

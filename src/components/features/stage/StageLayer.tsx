@@ -1,9 +1,10 @@
 // One slide on the stage, in sight or waiting: its content, cut to its crop, under its highlight.
-import { useCallback, useLayoutEffect, type ReactElement } from 'react'
+import { memo, useCallback, useLayoutEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { placeSlide } from '@/lib/geometry/placement'
 import { boxStyle, relativeTo } from '@/lib/geometry/rect'
 import { contentSize } from '@/lib/show/layers'
+import { standby } from '@/platform/standby'
 import type { FitMode } from '@/types/deck'
 import type { Size } from '@/types/geometry'
 import type { Content, Layer } from '@/types/stage'
@@ -39,16 +40,13 @@ function contentView(content: Content, aspect: number, props: ContentProps): Rea
   }
 }
 
-export function StageLayer(props: Props): ReactElement {
+export const StageLayer = memo(function StageLayer(props: Props): ReactElement {
   const { layer, frame, aspect, fitMode, visible, active, role, onStatus: onLayerStatus } = props
   const { id, content, crop, zoom, highlight } = layer
   const placement = placeSlide(contentSize(content, aspect), { aspect, fitMode, crop, zoom })
   const window = boxStyle(placement.window, frame)
   const box = boxStyle(relativeTo(placement.content, placement.window), window)
   const size = { width: box.width, height: box.height }
-
-  const isVideo = content.kind === 'video'
-  const waiting = isVideo ? styles.waitingVideo : styles.waiting
 
   const onStatus = useCallback(
     (status: LayerStatus) => onLayerStatus(id, status),
@@ -59,7 +57,7 @@ export function StageLayer(props: Props): ReactElement {
   return (
     <View
       aria-hidden={!visible}
-      style={[window, styles.window, isVideo && styles.video, !visible && waiting]}
+      style={[window, styles.window, visible ? styles.shown : styles.waiting]}
     >
       <View style={box}>
         <ErrorBoundary resetKey={content.kind} onError={() => onStatus('failed')}>
@@ -69,14 +67,10 @@ export function StageLayer(props: Props): ReactElement {
       {highlight && <HighlightShade highlight={highlight} placement={placement} size={window} />}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
-  // Still laid out and running, which `display: none` would not be.
-  waiting: { opacity: 0, pointerEvents: 'none' },
-  // A player that is hidden or covered delivers no frame, and would come in black. So videos are on
-  // top, never quite opaque, and wait at an opacity that is too low to change a pixel.
-  video: { zIndex: 1, opacity: 0.999 },
-  waitingVideo: { opacity: 0.0015, pointerEvents: 'none' },
+  shown: standby.shown,
+  waiting: { ...standby.waiting, pointerEvents: 'none' },
 })

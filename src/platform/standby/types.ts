@@ -1,0 +1,12 @@
+import type { ViewStyle } from 'react-native'
+
+/**
+ * Styles for views that take turns in one place. A view that is truly hidden is not drawn, so it
+ * would come in late or black; a waiting one is drawn at an opacity too low to change a pixel.
+ */
+export interface Standby {
+  shown: ViewStyle
+  waiting: ViewStyle
+}
+
+export const UNSEEN_OPACITY = 0.0015
