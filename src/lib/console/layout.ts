@@ -7,11 +7,13 @@ import type { Rect, Size } from '@/types/geometry'
 const GAP = space.small
 const HEADER = 52
 const TOOLS = 52
+const TRANSPORT = { least: 56, roomy: 76 }
 const LEAST_NOTES = 2 * size.target
 /** The strip of words above the next slide and the preview. */
 export const CAPTION = 24
-/** A screen lower than this has no room for a large next slide and an open preview. */
-const ROOMY_HEIGHT = 700
+/** A screen lower than this cannot stack the slide, the notes and the controls. */
+const LOW_HEIGHT = 540
+const WIDE_WIDTH = 760
 
 export interface ConsoleLayout {
   header: Rect
@@ -68,13 +70,15 @@ const atEndOf = (row: Rect, { width, height }: Size): Rect => ({
 const beside = (row: Rect, preview: number): Rect => ({ ...row, w: row.w - preview - GAP })
 
 function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
-  const cramped = area.h < Math.max(ROOMY_HEIGHT, area.w * 1.3)
   const tile = halfTile(area.w, aspect)
-  const [upNext, transport] = cramped ? [size.target, 56] : [tile.height, 76]
-  const others = HEADER + upNext + LEAST_NOTES + size.target + TOOLS + transport + 6 * GAP
+  const stage = Math.min(area.w / aspect, area.h * 0.38)
+  const room = area.h - HEADER - LEAST_NOTES - size.target - TOOLS - 6 * GAP
+  const cramped = room < stage + tile.height + TRANSPORT.roomy
+  const upNext = cramped ? size.target : tile.height
+  const transport = cramped ? TRANSPORT.least : TRANSPORT.roomy
   const rows = stack(area, {
     header: HEADER,
-    stage: Math.min(area.w / aspect, area.h * 0.38, area.h - others),
+    stage: Math.min(stage, room - upNext - transport),
     next: upNext,
     notes: 'rest',
     slideBar: bar,
@@ -91,7 +95,12 @@ function landscape(area: Rect, aspect: number): ConsoleLayout {
     area,
     Math.min(area.w * 0.6, area.w - 288, stageHeight * Math.max(aspect, 1.4)),
   )
-  const side = stack(right, { header: HEADER, next: size.target, notes: 'rest', transport: 56 })
+  const side = stack(right, {
+    header: HEADER,
+    next: size.target,
+    notes: 'rest',
+    transport: TRANSPORT.least,
+  })
   return {
     ...stack(left, { stage: 'rest', slideBar: size.target, tools: TOOLS }),
     ...side,
@@ -103,8 +112,8 @@ function landscape(area: Rect, aspect: number): ConsoleLayout {
 
 function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
   const tools = TOOLS + GAP
-  const leastTransport = 64
-  const height = (area.h - HEADER - tools - leastTransport - 4 * GAP) / 2
+
+  const height = (area.h - HEADER - tools - TRANSPORT.roomy - 4 * GAP) / 2
   const tile = tileIn({ width: area.w * 0.38, height }, aspect)
   const [left, right] = columns(area, area.w - GAP - Math.max(320, tile.width))
   const side = stack(right, {
@@ -127,9 +136,9 @@ function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
 export function consoleLayout(safe: Rect, aspect: number, hasSlideBar: boolean): ConsoleLayout {
   const area = { x: safe.x + GAP, y: safe.y + GAP, w: safe.w - 2 * GAP, h: safe.h - 2 * GAP }
   const bar = hasSlideBar ? size.target : 0
-  if (safe.w < safe.h * 1.1) return portrait(area, aspect, bar)
-  if (safe.h < 540) return landscape(area, aspect)
-  return safe.w < 760 ? portrait(area, aspect, bar) : wide(area, aspect, bar)
+  if (safe.h < LOW_HEIGHT && safe.w > LOW_HEIGHT) return landscape(area, aspect)
+  const isWide = safe.w >= Math.max(WIDE_WIDTH, safe.h * 1.1)
+  return isWide ? wide(area, aspect, bar) : portrait(area, aspect, bar)
 }
 
 /** The part of `box` that is left in sight above a keyboard whose top is at `y`. */
