@@ -25,7 +25,7 @@ export function makeVideo(file: string, colours: readonly Colour[]): string {
   const [width, height] = [160, 90]
   const frames = colours.map((colour) => Buffer.alloc(width * height * 3, Buffer.from(colour)))
   const options = `-v error -y -f rawvideo -pix_fmt rgb24 -s ${width}x${height} -r 1 -i -
-    -f lavfi -i sine=duration=${colours.length} -vf fps=10 -g 5 -c:v libvpx -c:a libopus`
+    -f lavfi -i sine=duration=${colours.length} -vf fps=10 -g 5 -threads 1 -deadline realtime -c:v libvpx -c:a libopus`
   execFileSync('ffmpeg', [...options.split(/\s+/), file], { input: Buffer.concat(frames) })
   return file
 }

@@ -5,6 +5,9 @@ import type { Size } from '@/types/geometry'
 const ASPECTS = { '16:9': 16 / 9, '16:10': 16 / 10, '4:3': 4 / 3 }
 const PAGE_WIDTH = 1280
 
+/** A phone's web view, and a site's frame in Chromium, draw no sharper past this scale. */
+export const MAX_VIEW_SCALE = 5
+
 /** Width over height. */
 export function outputAspect(format: OutputFormat, display: Size | null): number {
   if (format !== 'match') return ASPECTS[format]

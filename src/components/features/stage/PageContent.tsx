@@ -2,12 +2,9 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { LivePage } from '@/components/features/web/LivePage'
-import { webViewport } from '@/lib/geometry/frame'
+import { MAX_VIEW_SCALE, webViewport } from '@/lib/geometry/frame'
 import { pageStatus, usePages } from '@/stores/pages'
 import type { ContentProps } from './types'
-
-/** A phone's web view zooms no further than this, so a closer crop stretches the view. */
-const MAX_VIEW_SCALE = 5
 
 export function PageContent(props: ContentProps & { aspect: number }): ReactElement {
   const { id, aspect, size, active, role, onStatus } = props

@@ -1,6 +1,7 @@
 // The output's view of a page: the stream, kept ready, and a live view while one matches.
 import { useLayoutEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { MAX_VIEW_SCALE } from '@/lib/geometry/frame'
 import type { LiveView } from '@/lib/mirror/decision'
 import type { Boot } from '@/lib/mirror/wire'
 import { WebSurface } from '@/platform/web-view'
@@ -16,6 +17,12 @@ export function FollowerView(props: PageViewProps): ReactElement {
     relay.happen({ type: 'plugged', plugged: true })
     return () => relay.happen({ type: 'plugged', plugged: false })
   }, [relay])
+
+  // Under a close crop a live view would be stretched, and the stream's text is still sharp.
+  const wouldBlur = props.scale >= MAX_VIEW_SCALE && live?.hasMedia === false
+  useLayoutEffect(() => {
+    if (wouldBlur) relay.happen({ type: 'unsafe' })
+  }, [relay, wouldBlur])
 
   // The stream stays painted under the live view, so taking that away shows no gap.
   return (
