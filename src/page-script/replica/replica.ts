@@ -13,6 +13,9 @@ import { addPolicy } from '@/page-script/common/policy'
 import { Copy } from './copy'
 import type { Viewing } from './pictures'
 
+/** The replicas may share a thread, and the audience's is to have it first. */
+const PREVIEW_DELAY_MS = 80
+
 /** The frames that hold the copies inherit this, so nothing in a stream can run or navigate. */
 function policy(offline: boolean): string {
   const sources = offline ? 'data:' : 'data: http: https:'
@@ -51,7 +54,7 @@ export function showStream(
   }
 
   addPolicy(policy(offline))
-  line.onReceive((message) => {
+  function hear(message: ToReplica): void {
     if (message.type === 'shown') {
       viewing.shown = message.shown
       return copies.forEach((copy) => copy.pictures.resume())
@@ -59,6 +62,9 @@ export function showStream(
     const part = decode(streamPart, message.part)
     // A part that cannot be drawn is the page's doing, and spoils only its own picture.
     if (part) draw(message.slot, part).catch((error) => console.warn(error))
-  })
+  }
+  line.onReceive((message) =>
+    offline ? setTimeout(hear, PREVIEW_DELAY_MS, message) : hear(message),
+  )
   line.send({ type: 'hello' })
 }

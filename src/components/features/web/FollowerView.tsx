@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { MAX_VIEW_SCALE } from '@/lib/geometry/frame'
 import type { LiveView } from '@/lib/mirror/decision'
 import type { Boot } from '@/lib/mirror/wire'
+import { standby } from '@/platform/standby'
 import { WebSurface } from '@/platform/web-view'
 import { page, usePage } from '@/stores/pages'
 import { ReplicaView, type PageViewProps } from './ReplicaView'
@@ -33,7 +34,7 @@ export function FollowerView(props: PageViewProps): ReactElement {
           aria-hidden={shown !== 'live'}
           collapsable={false}
           testID="page-live"
-          style={[StyleSheet.absoluteFill, { opacity: shown === 'live' ? 1 : 0 }]}
+          style={[StyleSheet.absoluteFill, shown === 'live' ? standby.shown : standby.waiting]}
         >
           <LiveSurface key={live.load} {...props} live={live} seed={seed} />
         </View>
