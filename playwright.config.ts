@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test'
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  globalSetup: './e2e/driver/build-first.ts',
+  globalSetup: './e2e/driver/set-up.ts',
   fullyParallel: true,
   workers: '50%',
   // Generous, since no test here measures time.
