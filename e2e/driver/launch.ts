@@ -42,7 +42,13 @@ export async function launchApp({
     viewport: screens ? null : viewport,
     hasTouch: touch,
     ignoreDefaultArgs: ['--disable-extensions'],
-    args: [...BROWSER_FLAGS, '--disable-quic', '--disable-sync', LOOPBACK_ONLY, ...(screens ? [`--screen-info=${screens}`] : [])],
+    args: [
+      ...BROWSER_FLAGS,
+      '--disable-quic',
+      '--disable-sync',
+      LOOPBACK_ONLY,
+      ...(screens ? [`--screen-info=${screens}`] : []),
+    ],
   })
   const devtools = await context.browser()!.newBrowserCDPSession()
   await devtools.send('Extensions.loadUnpacked', { path: extension })
