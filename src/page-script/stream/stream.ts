@@ -13,6 +13,7 @@ import { streamAssets } from './assets'
 import { streamImages } from './images'
 import { streamMotion } from './motion'
 import { Recording } from './recording'
+import { sparingFrames } from './spare-frames'
 import { streamStates } from './states'
 
 const FIRST_PICTURES_MS = 400
@@ -81,16 +82,18 @@ export function streamDocument(
     // Finds the passwords that were never typed, before anything is sent.
     holdsSecret()
     const run = recording.begin()
-    stop = record({
-      emit,
-      collectFonts: true,
-      maskInputOptions: { input: true, textarea: true } as object,
-      maskInputFn: (value, field) => publicValue(field, value),
-      blockClass: NO_CLASS,
-      maskTextClass: NO_CLASS,
-      slimDOMOptions: { comment: true },
-      sampling: { mousemove: false, mouseInteraction: false },
-    })
+    stop = sparingFrames(() =>
+      record({
+        emit,
+        collectFonts: true,
+        maskInputOptions: { input: true, textarea: true } as object,
+        maskInputFn: (value, field) => publicValue(field, value),
+        blockClass: NO_CLASS,
+        maskTextClass: NO_CLASS,
+        slimDOMOptions: { comment: true },
+        sampling: { mousemove: false, mouseInteraction: false },
+      }),
+    )
     await atMost(
       FIRST_PICTURES_MS,
       sweeps.map(async (sweep) => sweep()),
