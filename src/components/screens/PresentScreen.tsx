@@ -16,7 +16,9 @@ const Console = memo(ShowConsole)
 export function PresentScreen({ route, navigation }: ScreenProps<'Present'>): ReactElement {
   const problem = useShowSession(route.params)
   // The stages follow the show themselves, and paint a move before the controls catch up.
-  const show = useDeferredValue(useShow((store) => store.show))
+  const latest = useShow((store) => store.show)
+  const deferred = useDeferredValue(latest)
+  const show = latest && deferred && latest.index !== deferred.index ? deferred : latest
   // Measured, since with a display connected iOS may give that display's size as the window's.
   const [screen, setScreen] = useState<Size>()
   return (
