@@ -37,7 +37,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
 
   abstract load(url: string): void
   abstract failed(url: string, error: string): void
-  protected abstract loaded(): void
+  abstract loaded(): void
 
   capture = async (target: string): Promise<void> => {
     if (!this.frame || !this.id) throw new Error('The page is not showing.')

@@ -70,7 +70,7 @@ export class FrameView extends FrameHost implements WebSurfaceHandle {
     }
   }
 
-  protected loaded(): void {
+  loaded(): void {
     if (this.expecting) return
     const scroll = this.scrollOnLoad
     this.scrollOnLoad = null

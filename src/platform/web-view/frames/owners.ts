@@ -23,6 +23,7 @@ export interface FrameOwner {
   sending(headers: Header[]): Header[]
   responded(response: Response): chrome.webRequest.BlockingResponse
   committed(commit: Commit): void
+  loaded(): void
   /** The page script has started. */
   greeted(): void
   failed(url: string, error: string): void

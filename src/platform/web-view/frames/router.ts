@@ -112,4 +112,6 @@ export function listenToFrames(): void {
     noteNesting(commit)
     if (isSite(commit.url)) ownerOf(commit)?.committed(commit)
   })
+  // The element's own load event can come before the commit, and is then not counted.
+  webNavigation.onCompleted.addListener((load) => isSite(load.url) && ownerOf(load)?.loaded())
 }
