@@ -56,8 +56,9 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
           {...events}
           // Naming the default method on every other load makes a repeated address a new source.
           source={isReplica ? EMPTY_DOCUMENT : { uri, method: loads % 2 ? undefined : 'GET' }}
-          injectedJavaScriptBeforeContentLoaded={script}
-          injectedJavaScriptBeforeContentLoadedForMainFrameOnly={isReplica}
+          // The replica needs its document's head and body, which are not there at the start.
+          injectedJavaScriptBeforeContentLoaded={isReplica ? undefined : script}
+          injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
           injectedJavaScript={script}
         />
       )}

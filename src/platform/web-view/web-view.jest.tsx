@@ -65,6 +65,14 @@ test('the script gets its boot and runs once, whichever injection comes first', 
   }
 })
 
+test('the replica’s script waits until its document is parsed', async () => {
+  await mount({ source: { script: 'replica' } })
+  const { injectedJavaScriptBeforeContentLoaded: early, injectedJavaScript: late } =
+    webViews[0].props
+  expect(early).toBeUndefined()
+  expect(late).toContain(PHONE_GLOBAL)
+})
+
 test('a load counts only when the script reports in, even after the load event', async () => {
   const { location } = await mount()
   await navigated({ loading: false })
