@@ -1,11 +1,17 @@
 // The line to the app in a phone's web view.
 import { PHONE_GLOBAL, type Greeting } from '@/lib/web/wire'
+import { listen } from '@/page-script/common/roots'
 import { holdViewport } from './phone-viewport'
 import type { Transport } from './types'
 
 interface PhoneWindow {
   [PHONE_GLOBAL]?: Greeting & { receive?: (wire: string) => void }
   ReactNativeWebView?: { postMessage(message: string): void }
+}
+
+/** An iPhone plays any other video in its own player, over the whole app. */
+function keepVideoInline({ target }: Event): void {
+  if (target instanceof HTMLVideoElement) target.playsInline = true
 }
 
 export function phoneTransport(): Transport | null {
@@ -33,6 +39,7 @@ export function phoneTransport(): Transport | null {
     },
     open: (url) => void (window.top!.location.href = url),
     complete(view) {
+      listen(['loadstart'], keepVideoInline)
       if (nested) return
       holdViewport(view, inbox)
       view.signal({ type: 'hello', loaded: document.readyState === 'complete' })
