@@ -4,6 +4,7 @@ import { eachNodeIn } from '@/lib/mirror/dom-events'
 import { sanitize } from '@/lib/mirror/sanitize'
 import type { Part, StreamPart } from '@/lib/mirror/wire'
 import { isField, writeField } from '@/page-script/common/fields'
+import { SAME_LAYOUT } from '@/page-script/common/layout'
 import { scrollNode } from '@/page-script/common/paths'
 import { atMost, loadingStyles } from '@/page-script/common/time'
 import { wrap } from '@/page-script/common/wrap'
@@ -20,8 +21,9 @@ const MATH_TAG =
   /^(math|semantics|annotation|m([inos]|text|space|row|frac|sqrt|root|style|padded|phantom|sub|sup|subsup|under|over|underover|multiscripts|prescripts|table|t[rd]))$/
 const MATH_NAMESPACE = 'http://www.w3.org/1998/Math/MathML'
 const RULES = [
+  `* { ${SAME_LAYOUT} }`,
   // Offsets come from the leader, and nothing here may move them.
-  '* { scrollbar-width: none !important; scroll-behavior: auto !important; overflow-anchor: none !important; scroll-snap-type: none !important }',
+  '* { scroll-behavior: auto !important; overflow-anchor: none !important; scroll-snap-type: none !important }',
   'img:not([srcset]) { color: transparent }',
   SELECTION_RULE,
 ]

@@ -1,4 +1,5 @@
 // Keeps a page from showing scrollbars and from taking the keyboard.
+import { SAME_LAYOUT } from '@/page-script/common/layout'
 import type { View } from './types'
 
 /** An adopted sheet adds no node to the page, and no content security policy refuses it. */
@@ -25,7 +26,7 @@ export function mindManners(view: View): void {
     if (styled === view.interactive) return
     styled = view.interactive
     const inert = view.interactive ? '' : 'interactivity: inert !important'
-    sheet.replaceSync(`* { scrollbar-width: none !important; ${inert} }`)
+    sheet.replaceSync(`* { ${SAME_LAYOUT}; ${inert} }`)
   }
   restyle()
   view.on('props', restyle)
