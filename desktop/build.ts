@@ -3,7 +3,6 @@ import { execFileSync } from 'node:child_process'
 import { createHash } from 'node:crypto'
 import fs from 'node:fs'
 import path from 'node:path'
-import { compileJpeg } from '../scripts/compile-jpeg'
 import { manifest } from './manifest'
 
 export const ROOT = path.join(__dirname, '..')
@@ -17,7 +16,6 @@ const SOURCE_FILES = ['index.ts', 'app.json', 'metro.config.js', 'package-lock.j
 const COPIED: Record<string, string> = {
   scripts: 'generated/scripts',
   'pdfium/pdfium.wasm': 'node_modules/@embedpdf/pdfium/dist/pdfium.wasm',
-  'pdfium/jpeg.wasm': 'generated/jpeg.wasm',
   'pdfium/japanese.otf': 'node_modules/@embedpdf/fonts-jp/fonts/NotoSansJP-Regular.otf',
   'pdfium/korean.otf': 'node_modules/@embedpdf/fonts-kr/fonts/NotoSansKR-Regular.otf',
   'pdfium/chinese.otf': 'node_modules/@embedpdf/fonts-sc/fonts/NotoSansHans-Regular.otf',
@@ -69,7 +67,6 @@ export function ensureBuilt(): string {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   })
   renameExpoFolder()
-  compileJpeg()
   for (const [to, from] of Object.entries(COPIED)) {
     fs.cpSync(path.join(ROOT, from), path.join(EXTENSION_DIR, to), { recursive: true })
   }

@@ -3,6 +3,7 @@ import { copyExtension } from '@/lib/deck/file-names'
 import type { ExportPage } from '@/lib/export/document-html'
 import { placeSlide, toFrame } from '@/lib/geometry/placement'
 import { relativeTo } from '@/lib/geometry/rect'
+import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { media } from '@/platform/media'
 import { printer } from '@/platform/printer'
 import type { FitMode, ToolPreset } from '@/types/deck'
@@ -17,8 +18,6 @@ export interface PageFormat {
   /** A new path for a picture that lasts until the export ends. */
   newFile(extension: string): string
 }
-
-export const FULL_WIDTH = 1920
 
 export async function picturePage(
   source: PictureSource,
@@ -35,7 +34,7 @@ export async function picturePage(
   // What a crop hides is cut off, not covered: a reader can take a whole picture out of a PDF.
   const region = relativeTo(placement.visible, picture.region)
   const readyAsItIs =
-    source.kind === 'pdfPage' && format.width === FULL_WIDTH && region.w * region.h > 0.9999
+    source.kind === 'pdfPage' && format.width === PAGE_SIDE && region.w * region.h > 0.9999
   let { file } = picture
   if (!readyAsItIs) {
     const height = (format.width / format.aspect) * placement.window.h

@@ -6,13 +6,14 @@ import { slideName } from '@/lib/deck/words'
 import { isStorageFull } from '@/lib/errors'
 import { documentHtml, exportPageSize, type ExportPage } from '@/lib/export/document-html'
 import { outputAspect, webViewport } from '@/lib/geometry/frame'
+import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { entryPreset } from '@/lib/show/layers'
 import { files } from '@/platform/files'
 import { displayWindow } from '@/platform/output-display'
 import { printer } from '@/platform/printer'
 import type { Presentation, Slide } from '@/types/deck'
 import type { Size } from '@/types/geometry'
-import { FULL_WIDTH, picturePage, type PageFormat } from './export-pages'
+import { picturePage, type PageFormat } from './export-pages'
 import { discardSnapshot, type Snapshot } from './snapshots'
 
 /** It outlasts an export, since the app that the PDF is shared with may read it later. */
@@ -52,7 +53,7 @@ export async function exportDeck(
   const format: PageFormat = {
     aspect,
     fitMode: deck.fitMode,
-    width: Math.min(FULL_WIDTH, Math.sqrt((printer.pixelBudget / slides.length) * aspect)),
+    width: Math.min(PAGE_SIDE, Math.sqrt((printer.pixelBudget / slides.length) * aspect)),
     newFile: (extension) => `${folder}/pictures/${++pictureCount}.${extension}`,
   }
   const result: ExportResult = {

@@ -4,8 +4,6 @@ import type { OutlineSlide } from './pptx-outline'
 
 export const ARCHIVE_LIMITS = { unpackedBytes: 1_000_000_000, entries: 20_000 } as const
 
-export const SLIDE_WIDTH = 1920
-
 export type DeckContents =
   | { kind: 'pptx'; slides: OutlineSlide[] }
   /** An old Keynote file with a PDF of every slide inside. */

@@ -1,20 +1,13 @@
 // One PDF worker, seen from the app. One that crashes or hangs is ended and takes no more work.
 import type { Size } from '@/types/geometry'
-import type { Modules, Reply, Request } from './protocol'
+import type { Reply, Request } from './protocol'
 import { DocumentError } from './types'
 
 /** Far above the slowest real page. */
 const HUNG_MS = 30_000
 
-/** All workers share these, and with them the code that the browser has optimised. */
-let modules: Promise<Modules> | undefined
-
-async function compileModules(): Promise<Modules> {
-  const compile = (name: string): Promise<WebAssembly.Module> =>
-    WebAssembly.compileStreaming(fetch(`/pdfium/${name}.wasm`))
-  const [pdfium, jpeg] = await Promise.all([compile('pdfium'), compile('jpeg')])
-  return { pdfium, jpeg }
-}
+/** All workers share it, and with it the code that the browser has optimised. */
+let compiled: Promise<WebAssembly.Module> | undefined
 
 export class PdfWorker {
   ended = false
@@ -28,9 +21,9 @@ export class PdfWorker {
 
   /** A worker that will wait for its first file should rehearse meanwhile. */
   constructor({ rehearse }: { rehearse: boolean }) {
-    modules ??= compileModules()
-    this.last = modules
-      .then((compiled) => this.exchange({ kind: 'start', ...compiled, rehearse }))
+    compiled ??= WebAssembly.compileStreaming(fetch('/pdfium/pdfium.wasm'))
+    this.last = compiled
+      .then((pdfium) => this.exchange({ kind: 'start', pdfium, rehearse }))
       .catch(() => this.end())
   }
 

@@ -2,8 +2,6 @@
 import type { Size } from '@/types/geometry'
 import type { DocumentFault, RenderOptions } from './types'
 
-export type Modules = Record<'pdfium' | 'jpeg', WebAssembly.Module>
-
 export interface PdfFile {
   file: string
   password?: string
@@ -15,7 +13,7 @@ export interface PageRequest extends PdfFile, RenderOptions {
 }
 
 export type Request =
-  | ({ kind: 'start'; rehearse: boolean } & Modules)
+  | { kind: 'start'; pdfium: WebAssembly.Module; rehearse: boolean }
   | ({ kind: 'measure' } & PdfFile)
   | ({ kind: 'render' } & PageRequest)
   | { kind: 'close'; file: string }

@@ -3,10 +3,11 @@ import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { createVideoPlayer, type VideoPlayer } from 'expo-video'
 import { Image } from 'react-native'
+import { JPEG_QUALITY } from '@/lib/pictures/plan'
 import { fileAt, fileToWrite } from '@/platform/files'
 import type { Size } from '@/types/geometry'
 import { pixelBox } from './pixel-box'
-import { JPEG_QUALITY, type Media, type PictureCopy } from './types'
+import type { Media, PictureCopy } from './types'
 
 type Source = Parameters<typeof ImageManipulator.manipulate>[0]
 

@@ -1,9 +1,10 @@
 // Pictures on the desktop.
+import { JPEG_QUALITY } from '@/lib/pictures/plan'
 import { files } from '@/platform/files'
 import { readBlob, writeBlob } from '@/platform/files/opfs'
 import type { Size } from '@/types/geometry'
 import { pixelBox } from './pixel-box'
-import { JPEG_QUALITY, type Media, type PictureCopy } from './types'
+import type { Media, PictureCopy } from './types'
 
 async function save(source: ImageBitmapSource, natural: Size, copy: PictureCopy): Promise<Size> {
   const scale = Math.min(1, copy.maxSide / Math.max(natural.width, natural.height))

@@ -8,8 +8,6 @@ export interface PictureCopy {
   region?: Rect
 }
 
-export const JPEG_QUALITY = 0.9
-
 /** Reads images and videos in app storage. Each call rejects when the file cannot be shown. */
 export interface Media {
   /** An image's size in pixels when upright, read without decoding it. */

@@ -7,9 +7,9 @@ import { toByteArray } from 'base64-js'
 // eslint-disable-next-line no-restricted-imports -- the package does not export its parser
 import wasmUrl from '../../../node_modules/@silurus/ooxml/dist/pptx_parser_bg.wasm'
 import { THUMBNAIL_SIDE } from '@/lib/deck/limits'
-import { ARCHIVE_LIMITS, SLIDE_WIDTH, type DeckReader } from '@/lib/office/contract'
+import { ARCHIVE_LIMITS, type DeckReader } from '@/lib/office/contract'
 import { readArchive } from '@/lib/office/read-archive'
-import { JPEG_QUALITY } from '@/platform/media/types'
+import { JPEG_QUALITY, PAGE_SIDE } from '@/lib/pictures/plan'
 import { serveTool } from './serve-tool'
 import type { ToolFile } from './types'
 
@@ -57,7 +57,7 @@ serveTool((file): DeckReader => {
     async draw(index) {
       const deck = await (loading ??= load(file))
       const canvas = document.createElement('canvas')
-      const width = Math.round(SLIDE_WIDTH * Math.min(1, deck.slideWidth / deck.slideHeight))
+      const width = Math.round(PAGE_SIDE * Math.min(1, deck.slideWidth / deck.slideHeight))
       await deck.renderSlide(canvas, index, { width, dpr: 1, skipMediaControls: true })
       // The library would draw its own error message in place of such a slide.
       if (deck.partFailures.some(({ slideIndex }) => slideIndex === index))

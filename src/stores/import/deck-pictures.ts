@@ -1,6 +1,7 @@
 // Who draws a presentation file: the system's renderer where there is one, and else the library.
 import { THUMBNAIL_SIDE } from '@/lib/deck/limits'
-import { SLIDE_WIDTH, type DeckReader } from '@/lib/office/contract'
+import type { DeckReader } from '@/lib/office/contract'
+import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { documents } from '@/platform/documents'
 import { files } from '@/platform/files'
 import { openPdf } from '@/stores/pictures'
@@ -33,7 +34,7 @@ export async function slideCamera(
   if (pages.length === visibleCount) {
     return async ({ place }, { sourceRef, thumbRef }) => {
       const thumbnail = { target: thumbRef, width: THUMBNAIL_SIDE }
-      await documents.renderPage(pdf, place + 1, SLIDE_WIDTH, { target: sourceRef, thumbnail })
+      await documents.renderPage(pdf, place + 1, PAGE_SIDE, { target: sourceRef, thumbnail })
       return pages[place]!
     }
   }

@@ -2,12 +2,12 @@
 import { LIMITS, THUMBNAIL_SIDE } from '@/lib/deck/limits'
 import { copyExtension, extensionOf, titleFromFileName } from '@/lib/deck/file-names'
 import { isStorageFull } from '@/lib/errors'
+import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { media } from '@/platform/media'
 import type { Importer } from './types'
 
 /** Twice the width of a full HD output, so that a crop still has pixels to show. */
 const KEPT_SIDE = 4096
-const POSTER_SIDE = 1920
 
 function refuseWith(message: string): (error: unknown) => never {
   return (error) => {
@@ -44,7 +44,7 @@ export const importVideo: Importer = async (file, task) => {
   const sourceRef = await task.copyIn(extensionOf(file))
   const [stillRef, thumbRef] = [task.newFile('jpg'), task.newFile('jpg')]
   const size = await media
-    .copyFirstFrame(sourceRef, { target: stillRef, maxSide: POSTER_SIDE })
+    .copyFirstFrame(sourceRef, { target: stillRef, maxSide: PAGE_SIDE })
     .catch(badVideo)
   await media.copyImage(stillRef, { target: thumbRef, maxSide: THUMBNAIL_SIDE })
   const video = { autoplay: false, loop: false, advanceAtEnd: false, lastPositionSec: 0 }

@@ -1,7 +1,6 @@
 // Draws a page, or a region of it, into pixels.
 import { WHOLE } from '@/lib/geometry/rect'
 import { MAX_PIXELS, MAX_SIDE } from '@/lib/pictures/plan'
-import type { Pixels } from '@/platform/documents/jpeg/encoder'
 import type { PageRequest } from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
 import { prepareAnnotations } from './annotations'
@@ -18,7 +17,7 @@ export function drawPage<T>(
   api: Pdfium,
   pdf: OpenPdf,
   { page: pageNumber, width, region = WHOLE }: Pick<PageRequest, 'page' | 'width' | 'region'>,
-  take: (pixels: Pixels) => T,
+  take: (pixels: ImageData) => T,
 ): T {
   const page = api.FPDF_LoadPage(pdf.handle, pageNumber - 1)
   if (!page) throw new DocumentError('unreadable')
@@ -42,7 +41,8 @@ export function drawPage<T>(
     if (pdf.form) api.FPDF_FFLDraw(pdf.form, bitmap, page, ...box, 0, flags)
 
     const start = api.FPDFBitmap_GetBuffer(bitmap)
-    return take({ data: new Uint32Array(heap(api).buffer, start, width * height), width, height })
+    const bytes = new Uint8ClampedArray(heap(api).buffer as ArrayBuffer, start, width * height * 4)
+    return take(new ImageData(bytes, width, height))
   } finally {
     api.FPDFBitmap_Destroy(bitmap)
     if (pdf.form) api.FORM_OnBeforeClosePage(page, pdf.form)

@@ -1,12 +1,12 @@
 // The PDF worker: answers the app's requests, with at most one file open.
 import { isStorageFull } from '@/lib/errors'
-import { JPEG_QUALITY, PAGE_SIDE } from '@/lib/pictures/plan'
-import { createJpegEncoder, type JpegEncoder } from '@/platform/documents/jpeg/encoder'
+import { PAGE_SIDE } from '@/lib/pictures/plan'
 import type { PageRequest, PdfFile, Reply, Request } from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
 import type { Size } from '@/types/geometry'
 import { measurePages, openPdf, type OpenPdf } from './document'
 import { drawPage } from './draw'
+import { encodePage, encodeThumbnail } from './encode'
 import { supplyFonts } from './fonts'
 import { startPdfium, type Pdfium } from './pdfium'
 import { rehearsalPdf } from './rehearsal'
@@ -16,7 +16,6 @@ import { openToRead, store } from './storage'
 const KEPT_BYTES = 8_000_000
 
 let api: Pdfium
-let jpeg: JpegEncoder
 let current: (PdfFile & OpenPdf) | undefined
 
 function close(): void {
@@ -31,16 +30,16 @@ async function opened({ file, password }: PdfFile): Promise<OpenPdf> {
 }
 
 async function rehearse(): Promise<void> {
-  const pdf = openPdf(api, await rehearsalPdf(jpeg))
-  drawPage(api, pdf, { page: 1, width: PAGE_SIDE }, jpeg.encode)
+  const pdf = openPdf(api, await rehearsalPdf())
+  await drawPage(api, pdf, { page: 1, width: PAGE_SIDE }, encodePage)
   pdf.close()
 }
 
 async function render(request: PageRequest): Promise<void> {
   const { target, thumbnail } = request
   const writes = drawPage(api, await opened(request), request, (pixels) => [
-    store(target, jpeg.encode(pixels)),
-    thumbnail && store(thumbnail.target, jpeg.encode(jpeg.quarter(pixels))),
+    encodePage(pixels).then((jpeg) => store(target, jpeg)),
+    thumbnail && encodeThumbnail(thumbnail.width).then((jpeg) => store(thumbnail.target, jpeg)),
   ])
   // Both end before a failure is told, so that neither holds its file against removal.
   await Promise.allSettled(writes)
@@ -51,7 +50,6 @@ async function answer(request: Request): Promise<Size[] | void> {
   switch (request.kind) {
     case 'start':
       api = await startPdfium(request.pdfium)
-      jpeg = createJpegEncoder(request.jpeg, JPEG_QUALITY)
       supplyFonts(api)
       return request.rehearse ? rehearse() : undefined
     case 'measure':

@@ -1,6 +1,6 @@
 // A made-up page with what slides usually hold. The browser optimises WebAssembly only after it
 // has run for a while, so drawing this during the choice of a file makes the first real pages fast.
-import type { JpegEncoder } from '@/platform/documents/jpeg/encoder'
+import { encodePage } from './encode'
 import type { ReadableFile } from './storage'
 
 const SIDE = 640
@@ -16,8 +16,10 @@ async function deflate(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer> {
 }
 
 /** It has no table of offsets and no stream lengths; PDFium works those out. */
-export async function rehearsalPdf(jpeg: JpegEncoder): Promise<ReadableFile> {
-  const data = new Uint32Array(SIDE * SIDE).map((_, index) => (index % SIDE) * 0x030201)
+export async function rehearsalPdf(): Promise<ReadableFile> {
+  const data = new Uint32Array(SIDE * SIDE).map(
+    (_, index) => ((index % SIDE) * 0x030201) | 0xff000000,
+  )
   const flat = await deflate(new Uint8Array(data.buffer))
   const image = (entries: string, bytes: BlobPart): BlobPart[] => [
     `<</Subtype/Image/Width ${SIDE}/Height ${SIDE}/BitsPerComponent 8${entries}>>stream\n`,
@@ -35,7 +37,7 @@ export async function rehearsalPdf(jpeg: JpegEncoder): Promise<ReadableFile> {
     [`<<>>stream\n${CONTENT}\nendstream`],
     image(
       '/ColorSpace/DeviceRGB/Filter/DCTDecode',
-      jpeg.encode({ data, width: SIDE, height: SIDE }),
+      await encodePage(new ImageData(new Uint8ClampedArray(data.buffer), SIDE)),
     ),
     image('/ColorSpace/DeviceRGB/Filter/FlateDecode/SMask 7 0 R', flat),
     image('/ColorSpace/DeviceGray/Filter/FlateDecode', flat),

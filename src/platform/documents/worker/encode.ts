@@ -1,0 +1,40 @@
+// Turns a drawn page into JPEGs.
+import { JPEG_QUALITY } from '@/lib/pictures/plan'
+
+function createContext(): OffscreenCanvasRenderingContext2D {
+  // The pixels go straight to the encoder, so a trip to the GPU would only cost time.
+  return new OffscreenCanvas(1, 1).getContext('2d', { alpha: false, willReadFrequently: true })!
+}
+
+const [page, small] = [createContext(), createContext()]
+
+function resize(
+  { canvas }: OffscreenCanvasRenderingContext2D,
+  width: number,
+  height: number,
+): void {
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height })
+}
+
+async function toJpeg({
+  canvas,
+}: OffscreenCanvasRenderingContext2D): Promise<Uint8Array<ArrayBuffer>> {
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
+  return new Uint8Array(await blob.arrayBuffer())
+}
+
+/** The pixels are copied before this returns. */
+export function encodePage(pixels: ImageData): Promise<Uint8Array<ArrayBuffer>> {
+  resize(page, pixels.width, pixels.height)
+  page.putImageData(pixels, 0, 0)
+  return toJpeg(page)
+}
+
+/** A smaller copy of the page that was encoded last. */
+export function encodeThumbnail(width: number): Promise<Uint8Array<ArrayBuffer>> {
+  const height = Math.max(1, Math.round((page.canvas.height * width) / page.canvas.width))
+  resize(small, width, height)
+  small.imageSmoothingQuality = 'medium'
+  small.drawImage(page.canvas, 0, 0, width, height)
+  return toJpeg(small)
+}
