@@ -48,10 +48,13 @@ export const media: Media = {
     const video = document.createElement('video')
     video.muted = true
     video.preload = 'auto'
+    // The data is loaded a moment before its first frame can be read.
+    const framed = new Promise((resolve) => video.requestVideoFrameCallback(resolve))
     try {
       await load(video, 'loadeddata', file)
       // With a codec that Chromium lacks, the sound still loads.
       if (video.videoWidth === 0) throw new Error('The video has no picture')
+      await framed
       return await save(video, { width: video.videoWidth, height: video.videoHeight }, copy)
     } finally {
       video.removeAttribute('src')
