@@ -1,10 +1,6 @@
 // The props that every view on a phone shares, so that two views of a page lay it out alike.
 import { Platform } from 'react-native'
 import type { WebViewProps } from 'react-native-webview'
-import type { NativeProps } from 'react-native-webview/lib/RNCWebViewNativeComponent'
-
-/** Android hands props to the native view unconverted, and crashes on one of another type. */
-type Settings = WebViewProps & Partial<NativeProps>
 
 /** A projector needs a site's desktop layout. Each system names the engine that it really has. */
 const DESKTOP_AGENT = Platform.select({
@@ -27,6 +23,7 @@ export const PHONE_SETTINGS = {
   scalesPageToFit: true,
   textZoom: 100,
   setBuiltInZoomControls: false,
+  // The type also allows a string, on which Android's native view throws.
   dataDetectorTypes: ['none'],
   allowsLinkPreview: false,
   automaticallyAdjustContentInsets: false,
@@ -40,4 +37,4 @@ export const PHONE_SETTINGS = {
   allowsInlineMediaPlayback: true,
   allowsPictureInPictureMediaPlayback: false,
   allowsProtectedMedia: true,
-} satisfies Settings
+} satisfies WebViewProps

@@ -73,6 +73,11 @@ test('the replica’s script waits until its document is parsed', async () => {
   expect(late).toContain(PHONE_GLOBAL)
 })
 
+test('the data detectors are a list, the only form that Android takes', async () => {
+  await mount()
+  expect(webViews[0].props.dataDetectorTypes).toEqual(['none'])
+})
+
 test('a load counts only when the script reports in, even after the load event', async () => {
   const { location } = await mount()
   await navigated({ loading: false })
