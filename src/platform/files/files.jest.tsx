@@ -35,3 +35,7 @@ test('a folder goes whole, and what is missing or empty has no size', async () =
   expect(await files.list('cache/c')).toEqual([])
   await expect(files.uri('cache/c/1.jpg')).rejects.toThrow('missing')
 })
+
+test('a name with brackets gets an address that Android can parse', () => {
+  expect(fileAt('cache/Q3 [draft]^2.pdf').uri).toMatch(/\/Q3%20%5Bdraft%5D%5E2\.pdf$/)
+})

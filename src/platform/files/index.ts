@@ -5,8 +5,12 @@ import type { FileStore } from './types'
 const rootOf = (path: string): Directory =>
   /^cache(\/|$)/.test(path) ? Paths.cache : Paths.document
 
+/** expo-file-system leaves these characters as they are, and its Android side then refuses them. */
+const addressOf = (path: string): string =>
+  Paths.join(rootOf(path), path).replace(/[[\]^|]/g, encodeURIComponent)
+
 /** The file behind a path, for native code that takes an address. */
-export const fileAt = (path: string): File => new File(rootOf(path), path)
+export const fileAt = (path: string): File => new File(addressOf(path))
 
 /** The same, with its folder made. */
 export function fileToWrite(path: string): File {
@@ -16,7 +20,7 @@ export function fileToWrite(path: string): File {
 }
 
 function folderAt(path: string): Directory | null {
-  const folder = new Directory(rootOf(path), path)
+  const folder = new Directory(addressOf(path))
   return Paths.info(folder.uri).isDirectory ? folder : null
 }
 
