@@ -1,26 +1,15 @@
 // A still picture on a stage. Where it would be stretched, a sharper drawing of that part lies on it.
-import { Image, type ImageProps } from 'expo-image'
 import { useLayoutEffect, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { usePicture } from '@/hooks/usePicture'
 import { boxStyle } from '@/lib/geometry/rect'
+import { StageImage } from '@/platform/stage-image'
 import { output } from '@/tokens/theme'
 import type { PictureSource } from '@/types/picture'
 import type { ContentProps } from './types'
 
 /** A crop that keeps less of the width than this is too blurred to show before its own drawing. */
 const CLOSE_CROP = 0.75
-
-const IMAGE: ImageProps = {
-  contentFit: 'fill',
-  loading: 'eager',
-  draggable: false,
-  accessibilityLabel: '',
-  // The stage itself keeps the neighbours, so a cache would only grow.
-  cachePolicy: 'none',
-  // Or every change of size would decode the file again.
-  allowDownscaling: false,
-}
 
 export function PictureContent(props: ContentProps & { source: PictureSource }): ReactElement {
   const { source, placement, size, active, role, onStatus } = props
@@ -52,22 +41,23 @@ export function PictureContent(props: ContentProps & { source: PictureSource }):
 
   return (
     <>
-      {uri && (
-        <Image
-          {...IMAGE}
-          source={uri}
+      {whole.picture && (
+        <StageImage
+          picture={whole.picture}
+          pixelWidth={size.width * role.pixelRatio}
           style={[size, uri === loadedUri && styles.paper]}
           onLoad={() => setLoadedUri(uri)}
           onError={() => setBrokenUri(uri)}
         />
       )}
       {detail && (
-        <Image
-          {...IMAGE}
+        <StageImage
           key={detail.uri}
-          source={detail.uri}
+          picture={detail}
+          pixelWidth={detail.region.w * size.width * role.pixelRatio}
           style={boxStyle(detail.region, size)}
-          onLoadEnd={() => setDetailDone(true)}
+          onLoad={() => setDetailDone(true)}
+          onError={() => setDetailDone(true)}
         />
       )}
     </>

@@ -1,0 +1,1 @@
+export { PlainImage as StageImage } from './PlainImage'
