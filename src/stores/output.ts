@@ -11,6 +11,9 @@ interface Output {
   slideState: SlideState | null
 }
 
+/** Where a display is plugged in and not opened, it shows this screen whenever it is not held. */
+export const SYSTEM_MIRRORS = displayWindow.open === null
+
 export const useOutput = create<Output>(() => ({ display: null, slideState: null }))
 
 displayWindow.subscribe(() => useOutput.setState({ display: displayWindow.current() }))

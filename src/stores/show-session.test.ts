@@ -50,10 +50,12 @@ test('the display stays held while another screen still holds it', async () => {
   expect(output.isHeld()).toBe(true)
 })
 
-test('a rehearsal leaves the display alone', async () => {
+test('a rehearsal keeps the display black, so that its notes are not mirrored', async () => {
   const run = await present([imageSlide('a')], { rehearsal: true })
   expect(showMode(run.show)).toBe('rehearsal')
-  expect([run.output.isHeld(), run.output.rendered]).toEqual([false, []])
+  expect([run.output.isHeld(), run.output.rendered]).toEqual([true, []])
+  await run.session.end()
+  expect(run.output.isHeld()).toBe(false)
 })
 
 test('each move, the talk length and a left video’s position are saved during the show', async () => {

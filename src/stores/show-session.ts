@@ -40,7 +40,8 @@ export function openShowSession(
     publish()
   }
 
-  display?.connect()
+  // A rehearsal holds it too, black, or the system would mirror the notes.
+  output.connect()
   publish()
   const stopListening = display?.listen((event) =>
     dispatch({ action: 'display', size: event.type === 'display-added' ? event.size : null }),
@@ -51,7 +52,7 @@ export function openShowSession(
     end() {
       stopListening?.()
       display?.render(null)
-      display?.disconnect()
+      output.disconnect()
       return progress.finish(show)
     },
   }

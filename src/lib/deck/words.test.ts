@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { LIMITS } from './limits'
-import { copyTitle, countOf, shortDate } from './words'
+import { copyTitle, countOf, shortDate, slideDetail } from './words'
 
 test('copies are numbered, also copies of copies', () => {
   expect(copyTitle('Talk', ['Talk'])).toBe('Talk copy')
@@ -21,6 +21,12 @@ test('a copy’s title is new, within the limit, and never cuts a character in t
       }
     }),
   )
+})
+
+test('a row that the audience may see gives no word of the notes', () => {
+  const slide = { type: 'image', notes: ' Do not\nsay this ' }
+  expect(slideDetail(slide, { hideNotes: false })).toBe('Do not say this')
+  expect(slideDetail(slide, { hideNotes: true })).toBe('Has notes')
 })
 
 test('counts agree with their noun', () => {

@@ -21,9 +21,9 @@ export function slideName(slide: Pick<Slide, 'title'>): string {
 }
 
 /** The line under a slide's title: the start of its notes, or else where it is from. */
-export function slideDetail(slide: Slide): string {
+export function slideDetail(slide: Slide, { hideNotes }: { hideNotes: boolean }): string {
   const notes = slide.notes.trim().slice(0, LIMITS.titleLength).replace(/\s+/g, ' ')
-  if (notes) return notes
+  if (notes) return hideNotes ? 'Has notes' : notes
   if (slide.type === 'web') return slide.sourceRef.replace(/^https?:\/\/(www\.)?|\/$/g, '')
   return 'No notes'
 }

@@ -6,6 +6,7 @@ import { Glyph } from '@/components/primitives/Glyph'
 import { Type } from '@/components/primitives/Type'
 import { useSlide } from '@/hooks/useDeck'
 import { SLIDE_TYPE_NAMES, slideDetail, slideName } from '@/lib/deck/words'
+import { SYSTEM_MIRRORS } from '@/stores/output'
 import { size, space } from '@/tokens/theme'
 import type { Slide } from '@/types/deck'
 import { Card } from './Card'
@@ -32,7 +33,7 @@ export const SlideCard = memo(function SlideCard({
       prefix={`Slide ${number}: `}
       slide={slide}
       title={title}
-      detail={slide ? slideDetail(slide) : ''}
+      detail={slide ? slideDetail(slide, { hideNotes: SYSTEM_MIRRORS }) : ''}
       tag={slide ? SLIDE_TYPE_NAMES[slide.type] : ''}
       accent={slide?.type === 'web'}
       sign={Boolean(slide?.presets.length) && <Glyph name="crop" size={14} tone="textSoft" />}
