@@ -2,9 +2,10 @@
 import { useLayoutEffect } from 'react'
 import { outputDisplay } from '@/stores/output'
 
-export function useBlackDisplay(): void {
+export function useBlackDisplay(wanted = true): void {
   useLayoutEffect(() => {
+    if (!wanted) return
     outputDisplay.connect()
     return () => outputDisplay.disconnect()
-  }, [])
+  }, [wanted])
 }

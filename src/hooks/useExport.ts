@@ -7,6 +7,7 @@ import type { Snapshot } from '@/stores/snapshots'
 import { reportFailure } from '@/stores/toasts'
 import type { Presentation, Slide } from '@/types/deck'
 import type { Size } from '@/types/geometry'
+import { useOutputAspect } from './useOutputAspect'
 
 /** A web slide that the screen is to load and photograph. */
 export interface WantedSnapshot {
@@ -30,6 +31,7 @@ interface Export {
 
 export function useExport(deck: Presentation): Export {
   const [state, setState] = useState<ExportState>({ phase: 'idle' })
+  const aspect = useOutputAspect(deck.outputFormat)
   const running = useRef<AbortController>(null)
   useEffect(() => () => running.current?.abort(), [])
 
@@ -50,7 +52,7 @@ export function useExport(deck: Presentation): Export {
 
     onProgress(0, deck.slideIds.length)
     try {
-      const result = await exportDeck(deck, { withNotes, signal, snapshot, onProgress })
+      const result = await exportDeck(deck, { aspect, withNotes, signal, snapshot, onProgress })
       show({ phase: 'done', result })
       if (!signal.aborted) share(result)
     } catch (error) {

@@ -1,12 +1,12 @@
 // A crop or highlight while it is being made or changed, and its way into the database.
 import { useState } from 'react'
 import { repository } from '@/data/repository'
-import { outputAspect } from '@/lib/geometry/frame'
 import { hasShape, lockFor, reshapeRect, type Lock } from '@/lib/input/rect-edit'
 import { contentSize, liveContent } from '@/lib/show/layers'
 import { DEFAULT_DIM } from '@/lib/show/tools'
 import type { Presentation, Slide, ToolPreset } from '@/types/deck'
 import type { Rect, Size } from '@/types/geometry'
+import { useOutputAspect } from './useOutputAspect'
 
 export const PRESET_KIND_NAMES = { crop: 'Crop', highlight: 'Highlight' }
 
@@ -44,7 +44,7 @@ export function usePresetDraft(
   kind: ToolPreset['kind'],
   saved: ToolPreset | undefined,
 ): PresetDraft {
-  const aspect = outputAspect(deck.outputFormat, null)
+  const aspect = useOutputAspect(deck.outputFormat)
   const source = contentSize(liveContent(slide), aspect)
   const shape = lockFor(aspect, source)
   const [first] = useState(() => ({

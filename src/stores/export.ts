@@ -5,11 +5,10 @@ import { notesPicture, slidePicture } from '@/lib/deck/picture'
 import { slideName } from '@/lib/deck/words'
 import { isStorageFull } from '@/lib/errors'
 import { documentHtml, exportPageSize, type ExportPage } from '@/lib/export/document-html'
-import { outputAspect, webViewport } from '@/lib/geometry/frame'
+import { webViewport } from '@/lib/geometry/frame'
 import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { entryPreset } from '@/lib/show/layers'
 import { files } from '@/platform/files'
-import { displayWindow } from '@/platform/output-display'
 import { printer } from '@/platform/printer'
 import type { Presentation, Slide } from '@/types/deck'
 import type { Size } from '@/types/geometry'
@@ -20,6 +19,7 @@ import { discardSnapshot, type Snapshot } from './snapshots'
 const FOLDER = 'cache/export'
 
 export interface ExportOptions {
+  aspect: number
   withNotes: boolean
   signal: AbortSignal
   /** Loads a web slide afresh. Null when its page cannot be reached. */
@@ -47,7 +47,7 @@ export async function exportDeck(
   options: ExportOptions,
 ): Promise<ExportResult> {
   const slides = await repository.slides.list(deck.id)
-  const aspect = outputAspect(deck.outputFormat, displayWindow.current()?.size ?? null)
+  const { aspect } = options
   const folder = `${FOLDER}/${++exportCount}`
   let pictureCount = 0
   const format: PageFormat = {

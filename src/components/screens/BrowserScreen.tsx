@@ -7,9 +7,10 @@ import { Screen } from '@/components/primitives/Screen'
 import { PageBrowser } from '@/components/sections/PageBrowser'
 import { useBrowser } from '@/hooks/useBrowser'
 import { useLibrary, useSlide } from '@/hooks/useDeck'
+import { useOutputAspect } from '@/hooks/useOutputAspect'
 import { useSheet } from '@/hooks/useSheet'
 import { UNTITLED_DECK } from '@/lib/deck/words'
-import { outputAspect, webViewport } from '@/lib/geometry/frame'
+import { webViewport } from '@/lib/geometry/frame'
 import { reportFailure, showToast } from '@/stores/toasts'
 import { saveWebSlide } from '@/stores/web-slides'
 import type { Slide } from '@/types/deck'
@@ -39,7 +40,7 @@ function Browsing({ url, target }: { url?: string; target?: Slide | Placement })
   const [sheet, openSheet] = useSheet()
   const [saving, setSaving] = useState(false)
   const deck = decks.find(({ id }) => id === target?.presentationId)
-  const viewport = webViewport(outputAspect(deck?.outputFormat ?? '16:9', null))
+  const viewport = webViewport(useOutputAspect(deck?.outputFormat ?? '16:9'))
 
   async function save(into: Slide | Placement | null, deckTitle?: string): Promise<void> {
     setSaving(true)

@@ -7,7 +7,7 @@ import { Segments } from '@/components/primitives/Segments'
 import { repository } from '@/data/repository'
 import type { PresentationPatch } from '@/data/types'
 import { usePresentation, useSlide } from '@/hooks/useDeck'
-import { outputAspect } from '@/lib/geometry/frame'
+import { useOutputAspect } from '@/hooks/useOutputAspect'
 import { reportFailure } from '@/stores/toasts'
 import type { ScreenProps } from '@/types/routes'
 
@@ -40,6 +40,7 @@ export function OutputFormatScreen({ route }: ScreenProps<'OutputFormat'>): Reac
   const presentation = usePresentation(presentationId)
   const deck = presentation.data
   const { data: firstSlide } = useSlide(deck?.slideIds[0])
+  const aspect = useOutputAspect(deck?.outputFormat ?? '16:9')
 
   function save(patch: PresentationPatch): void {
     repository.presentations
@@ -51,15 +52,7 @@ export function OutputFormatScreen({ route }: ScreenProps<'OutputFormat'>): Reac
     <Screen
       scroll
       title="Output format"
-      figure={
-        deck && (
-          <FormatPicture
-            slide={firstSlide}
-            aspect={outputAspect(deck.outputFormat, null)}
-            fitMode={deck.fitMode}
-          />
-        )
-      }
+      figure={deck && <FormatPicture slide={firstSlide} aspect={aspect} fitMode={deck.fitMode} />}
     >
       <Loaded query={presentation} subject="This presentation">
         {({ outputFormat, fitMode }) => (

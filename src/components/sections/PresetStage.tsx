@@ -45,7 +45,7 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
               pageId={pageId}
               slide={slide}
               size={frame}
-              outputFormat={deck.outputFormat}
+              aspect={aspect}
               fitMode={view === 'adjust' ? 'fit' : deck.fitMode}
               crop={cropped ? rect : null}
               highlight={rect && !cropped ? { rect, dimOpacity } : null}

@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSlideProblem } from '@/components/features/deck/useSlideProblem'
 import { SlideStage } from '@/components/features/stage/SlideStage'
-import { outputAspect } from '@/lib/geometry/frame'
+import { useOutputAspect } from '@/hooks/useOutputAspect'
+import { entryPreset } from '@/lib/show/layers'
 import { dialogs } from '@/platform/dialog'
 import { output, radius, space } from '@/tokens/theme'
 import type { Presentation, Slide } from '@/types/deck'
@@ -14,8 +15,8 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
   // A screen over this one may show the same page, which should not run twice.
   const focused = useIsFocused()
   const { pageId, problem } = useSlideProblem(slide)
-  const aspectRatio = outputAspect(deck.outputFormat, null)
-  const preset = slide.presets.find(({ id }) => id === slide.activePresetId)
+  const aspectRatio = useOutputAspect(deck.outputFormat)
+  const preset = entryPreset(slide)
   return (
     <View style={styles.section}>
       <View
@@ -27,7 +28,7 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
           <SlideStage
             pageId={pageId}
             slide={slide}
-            outputFormat={deck.outputFormat}
+            aspect={aspectRatio}
             fitMode={deck.fitMode}
             size={{ width, height: width / aspectRatio }}
             crop={preset?.kind === 'crop' ? preset.rect : null}

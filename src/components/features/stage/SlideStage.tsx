@@ -1,16 +1,15 @@
 // One slide outside a show, as the output would draw it. A page is live; a video is its first frame.
 import { useId, useMemo, type ReactElement } from 'react'
 import { PixelRatio } from 'react-native'
-import { outputAspect } from '@/lib/geometry/frame'
 import { stillContent } from '@/lib/show/layers'
-import type { FitMode, OutputFormat, Slide } from '@/types/deck'
+import type { FitMode, Slide } from '@/types/deck'
 import type { Rect, Size } from '@/types/geometry'
 import type { Highlight, SlideState } from '@/types/stage'
 import { Stage } from './Stage'
 
 interface Props {
   slide: Slide
-  outputFormat: OutputFormat
+  aspect: number
   fitMode: FitMode
   /** The box to fill. The frame is centred in it. */
   size: Size
@@ -21,7 +20,7 @@ interface Props {
 }
 
 export function SlideStage(props: Props): ReactElement {
-  const { slide, outputFormat, fitMode, size, crop = null, highlight = null } = props
+  const { slide, aspect, fitMode, size, crop = null, highlight = null } = props
   // Each mount is a page of its own, and loads again when the slide's address changes.
   const ownId = `${useId()}${slide.id}${slide.sourceRef}${slide.scroll?.x},${slide.scroll?.y}`
   const id = props.pageId ?? ownId
@@ -30,12 +29,12 @@ export function SlideStage(props: Props): ReactElement {
     return {
       current: { id, content, crop, highlight, zoom: null },
       neighbours: [],
-      aspect: outputAspect(outputFormat, null),
+      aspect,
       fitMode,
       // Which keeps a page silent.
       blank: true,
     }
-  }, [id, slide, crop, highlight, outputFormat, fitMode])
+  }, [id, slide, crop, highlight, aspect, fitMode])
 
   return (
     <Stage
