@@ -16,6 +16,7 @@ export interface ProgressSaver {
 export function createProgressSaver(repository: Repository): ProgressSaver {
   const saved = new Map<string, number>()
   let latest: Show
+  let hasFailed = false
   let timer: ReturnType<typeof setTimeout> | undefined
 
   /** `key` is a video slide's id or the name of a column. */
@@ -48,7 +49,10 @@ export function createProgressSaver(repository: Repository): ProgressSaver {
           if (video) await slides.update(id, { video: { ...video, lastPositionSec } })
         }
       })
-      .catch(reportFailure('Your place in the show was not saved'))
+      .catch((error: unknown) => {
+        hasFailed = true
+        reportFailure('Your place in the show was not saved')(error)
+      })
   }
 
   return {
@@ -57,6 +61,10 @@ export function createProgressSaver(repository: Repository): ProgressSaver {
       latest = show
       timer ??= setTimeout(() => void save(latest, false), SAVE_DELAY_MS)
     },
-    finish: (show) => save(show, true),
+    finish(show) {
+      // What could not be saved gets one more try, rather than a message at every second of a video.
+      if (hasFailed) saved.clear()
+      return save(show, true)
+    },
   }
 }

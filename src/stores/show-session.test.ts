@@ -58,6 +58,16 @@ test('a rehearsal keeps the display black, so that its notes are not mirrored', 
   expect(run.output.isHeld()).toBe(false)
 })
 
+test('a place that could not be saved is saved when the show ends', async () => {
+  const { session, repository, id } = await present([imageSlide('a'), imageSlide('b')])
+  const write = vi.spyOn(repository, 'transaction').mockRejectedValue(new Error('disk is full'))
+  session.dispatch({ action: 'next' })
+  await vi.waitFor(() => expect(write).toHaveBeenCalled(), 10_000)
+  write.mockRestore()
+  await session.end()
+  expect(await repository.presentations.get(id)).toMatchObject({ lastSlideIndex: 1 })
+})
+
 test('each move, the talk length and a left video’s position are saved during the show', async () => {
   const { session, repository, id, show } = await present([
     videoSlide('a', { autoplay: true }),
