@@ -15,12 +15,10 @@ export type PresentationPatch = Partial<
     'title' | 'outputFormat' | 'fitMode' | 'lastSlideIndex' | 'lastOpenedAt' | 'talkMinutes'
   >
 >
-export type SlidePatch = Partial<
-  Omit<Slide, 'id' | 'presentationId' | 'type' | 'createdAt' | 'presets'>
->
+type SlidePatch = Partial<Omit<Slide, 'id' | 'presentationId' | 'type' | 'createdAt' | 'presets'>>
 export type NewSlide = Pick<Slide, 'type' | 'title' | 'sourceRef'> & SlidePatch
-export type NewPreset = Omit<ToolPreset, 'id'> & { id?: string }
-export type NewBookmark = Pick<Bookmark, 'title' | 'url' | 'folder'>
+type NewPreset = Omit<ToolPreset, 'id'> & { id?: string }
+type NewBookmark = Pick<Bookmark, 'title' | 'url' | 'folder'>
 
 export interface PresentationTable {
   /** Most recently opened or created first. */

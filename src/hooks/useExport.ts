@@ -17,7 +17,7 @@ export interface WantedSnapshot {
   onError(error: unknown): void
 }
 
-export type ExportState =
+type ExportState =
   | { phase: 'idle'; error?: string }
   | { phase: 'running'; done: number; total: number; wanted?: WantedSnapshot }
   | { phase: 'done'; result: ExportResult }

@@ -7,7 +7,7 @@ import type {
   WebSurfaceProps,
 } from '@/platform/web-view/types'
 
-export interface PageState {
+interface PageState {
   location: PageLocation | null
   failure: PageFailure | null
 }

@@ -1,14 +1,13 @@
 // A crop or highlight while it is being made or changed, and its way into the database.
 import { useState } from 'react'
 import { repository } from '@/data/repository'
+import { PRESET_KIND_NAMES } from '@/lib/deck/words'
 import { hasShape, lockFor, reshapeRect, type Lock } from '@/lib/input/rect-edit'
 import { contentSize, liveContent } from '@/lib/show/layers'
 import { DEFAULT_DIM } from '@/lib/show/tools'
 import type { Presentation, Slide, ToolPreset } from '@/types/deck'
 import type { Rect, Size } from '@/types/geometry'
 import { useOutputAspect } from './useOutputAspect'
-
-export const PRESET_KIND_NAMES = { crop: 'Crop', highlight: 'Highlight' }
 
 export interface PresetDraft {
   kind: ToolPreset['kind']

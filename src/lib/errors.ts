@@ -1,7 +1,7 @@
 // Turns a thrown value into words for the user.
 const STORAGE_FULL = /quota|ENOSPC|no space left|enough space|disk is full|SQLITE_FULL|storageFull/i
 
-export const STORAGE_FULL_MESSAGE = 'The device’s storage is full. Free some space and try again.'
+const STORAGE_FULL_MESSAGE = 'The device’s storage is full. Free some space and try again.'
 
 export function isStorageFull(error: unknown): boolean {
   return STORAGE_FULL.test(String(error))
@@ -10,4 +10,11 @@ export function isStorageFull(error: unknown): boolean {
 export function describeError(error: unknown): string {
   if (isStorageFull(error)) return STORAGE_FULL_MESSAGE
   return error instanceof Error ? error.message : String(error)
+}
+
+/** For `.catch`: puts these words in place of any failure but a full disk. */
+export function refuseWith(message: string): (error: unknown) => never {
+  return (error) => {
+    throw isStorageFull(error) ? error : new Error(message, { cause: error })
+  }
 }

@@ -3,7 +3,7 @@ import type { DisplayWindow } from '@/platform/output-display/types'
 import type { Size } from '@/types/geometry'
 import type { SlideState } from '@/types/stage'
 
-export type DisplayEvent = { type: 'display-added'; size: Size } | { type: 'display-removed' }
+type DisplayEvent = { type: 'display-added'; size: Size } | { type: 'display-removed' }
 
 export interface OutputDisplay {
   /** Holds the display, now or whenever one is plugged in. It is black until `render`. */

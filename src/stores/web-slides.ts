@@ -1,7 +1,7 @@
 // Saves the Browser's page as a slide.
 import { repository } from '@/data/repository'
 import { LIMITS } from '@/lib/deck/limits'
-import { UNTITLED_DECK } from '@/lib/deck/words'
+import { clip, UNTITLED_DECK } from '@/lib/deck/words'
 import { siteName } from '@/lib/web/address'
 import type { Slide } from '@/types/deck'
 import type { Point } from '@/types/geometry'
@@ -17,9 +17,9 @@ export interface ChosenPage {
 }
 
 function slideFields({ url, title, scroll, snapshot }: ChosenPage) {
-  const name = (title.trim() || siteName(url)).slice(0, LIMITS.titleLength)
+  const name = clip(title.trim() || siteName(url), LIMITS.titleLength)
   const picture = snapshot ?? { stillRef: null, thumbRef: null, size: null }
-  return { sourceRef: url, title: name.replace(/[\ud800-\udbff]$/, ''), scroll, ...picture }
+  return { sourceRef: url, title: name, scroll, ...picture }
 }
 
 /** A slide that stays on its address keeps its title, and whatever could not be read anew. */

@@ -1,4 +1,4 @@
-export type InputOrigin = 'touch' | 'keyboard' | 'clicker' | 'gesture'
+type InputOrigin = 'touch' | 'keyboard' | 'clicker' | 'gesture'
 
 /** `x` and `y` are fractions of the output frame; `scale` is the zoom, from 1 to 4. */
 export type InputAction =

@@ -9,7 +9,7 @@ import { Sheet, type SheetProps } from './Sheet'
 import { Tappable } from './Tappable'
 import { Type } from './Type'
 
-export interface MenuItem {
+interface MenuItem {
   label: string
   icon: GlyphName
   detail?: string

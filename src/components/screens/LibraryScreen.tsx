@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { FlatList } from 'react-native'
-import { useCardList } from '@/components/features/deck/Card'
+import { useCardList } from '@/components/features/deck/PictureCard'
 import { DeckCard } from '@/components/features/deck/DeckCard'
 import {
   CreateDeckSheet,

@@ -4,7 +4,7 @@ import { Loaded } from '@/components/primitives/Loaded'
 import { Screen } from '@/components/primitives/Screen'
 import { PresetForm } from '@/components/sections/PresetForm'
 import { usePresentation, useSlide } from '@/hooks/useDeck'
-import { PRESET_KIND_NAMES } from '@/hooks/usePresetDraft'
+import { PRESET_KIND_NAMES } from '@/lib/deck/words'
 import type { ScreenProps } from '@/types/routes'
 
 export function PresetToolScreen({ route }: ScreenProps<'PresetTool'>): ReactElement {

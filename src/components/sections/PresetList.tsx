@@ -6,12 +6,13 @@ import { Action } from '@/components/primitives/Action'
 import { Group } from '@/components/primitives/Group'
 import { GroupRow } from '@/components/primitives/GroupRow'
 import { Tag } from '@/components/primitives/Tag'
+import { PRESET_KIND_NAMES } from '@/lib/deck/words'
 import { space } from '@/tokens/theme'
 import type { Slide, ToolPreset } from '@/types/deck'
 
 const KINDS = {
-  crop: { icon: 'crop', detail: 'Crop' },
-  highlight: { icon: 'sun', detail: 'Highlight' },
+  crop: { icon: 'crop', detail: PRESET_KIND_NAMES.crop },
+  highlight: { icon: 'sun', detail: PRESET_KIND_NAMES.highlight },
 } as const
 
 export function PresetList({ slide }: { slide: Slide }): ReactElement {

@@ -6,7 +6,7 @@ import { OpenOutputButton } from '@/components/features/console/OpenOutputButton
 import { Action } from '@/components/primitives/Action'
 import { GlyphAction } from '@/components/primitives/GlyphAction'
 import { Type } from '@/components/primitives/Type'
-import { placed } from '@/lib/console/layout'
+import { placed } from '@/lib/geometry/rect'
 import type { Show } from '@/lib/show/types'
 import { displayWindow } from '@/platform/output-display'
 import { hideBar, onMouseMove, toggleTools, useConsole, wakeBar } from '@/stores/console'

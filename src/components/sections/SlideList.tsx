@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import type { FlatList } from 'react-native'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
-import { useCardList } from '@/components/features/deck/Card'
+import { useCardList } from '@/components/features/deck/PictureCard'
 import { SlideCard } from '@/components/features/deck/SlideCard'
 import { SlideMenu } from '@/components/features/deck/SlideMenu'
 import { moveSlide } from '@/hooks/useDeck'

@@ -145,13 +145,3 @@ export function consoleLayout(safe: Rect, aspect: number, hasSlideBar: boolean):
 export function above(box: Rect, y: number): Rect {
   return { ...box, h: Math.max(size.target, Math.min(box.h, y - box.y)) }
 }
-
-/** The style that puts a view at `box`. */
-export function placed({
-  x,
-  y,
-  w,
-  h,
-}: Rect): Size & { position: 'absolute'; left: number; top: number } {
-  return { position: 'absolute', left: x, top: y, width: w, height: h }
-}

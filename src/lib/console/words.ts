@@ -18,7 +18,7 @@ export function clockText(seconds: number): string {
   return whole < 3600 ? rest : `${Math.floor(whole / 3600)}:${rest}`
 }
 
-export const MAX_TALK_MINUTES = 600
+const MAX_TALK_MINUTES = 600
 
 /** Null for no length. Throws words for the user when the text is no length. */
 export function parseTalkMinutes(text: string): number | null {

@@ -1,9 +1,9 @@
 // Which still picture stands for a slide.
+import { WHOLE } from '@/lib/geometry/rect'
 import type { NotesSide, Slide } from '@/types/deck'
 import type { Rect, Size } from '@/types/geometry'
 import type { PageSource, PictureSource } from '@/types/picture'
 
-const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 }
 const LEFT: Rect = { x: 0, y: 0, w: 0.5, h: 1 }
 const RIGHT: Rect = { x: 0.5, y: 0, w: 0.5, h: 1 }
 

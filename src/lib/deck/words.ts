@@ -11,6 +11,13 @@ export const SLIDE_TYPE_NAMES: Record<SlideType, string> = {
   docPage: 'Page',
 }
 
+export const PRESET_KIND_NAMES = { crop: 'Crop', highlight: 'Highlight' }
+
+/** At most `length` UTF-16 units, and never half of a character. */
+export function clip(text: string, length: number): string {
+  return text.slice(0, length).replace(/[\ud800-\udbff]$/, '')
+}
+
 /** As in "1 slide" and "3,000 slides". */
 export function countOf(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`
@@ -22,7 +29,7 @@ export function slideName(slide: Pick<Slide, 'title'>): string {
 
 /** The line under a slide's title: the start of its notes, or else where it is from. */
 export function slideDetail(slide: Slide, { hideNotes }: { hideNotes: boolean }): string {
-  const notes = slide.notes.trim().slice(0, LIMITS.titleLength).replace(/\s+/g, ' ')
+  const notes = clip(slide.notes.trim(), LIMITS.titleLength).replace(/\s+/g, ' ')
   if (notes) return hideNotes ? 'Has notes' : notes
   if (slide.type === 'web') return slide.sourceRef.replace(/^https?:\/\/(www\.)?|\/$/g, '')
   return 'No notes'
@@ -33,7 +40,7 @@ export function copyTitle(title: string, taken: readonly string[]): string {
   const stem = title.replace(/ copy( \d+)?$/, '')
   for (let number = 1; ; number++) {
     const suffix = number === 1 ? ' copy' : ` copy ${number}`
-    const kept = stem.slice(0, LIMITS.titleLength - suffix.length).replace(/[\ud800-\udbff]$/, '')
+    const kept = clip(stem, LIMITS.titleLength - suffix.length)
     if (!taken.includes(kept + suffix)) return kept + suffix
   }
 }

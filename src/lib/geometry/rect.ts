@@ -39,11 +39,14 @@ export function relativeTo(rect: Rect, outer: Rect): Rect {
   }
 }
 
-/** The style that puts a view at `rect` in a parent of that size. */
-export function boxStyle(
-  rect: Rect,
-  parent: Size,
-): Size & { position: 'absolute'; left: number; top: number } {
-  const { x, y, w, h } = nest(rect, { x: 0, y: 0, w: parent.width, h: parent.height })
+type BoxStyle = Size & { position: 'absolute'; left: number; top: number }
+
+/** The style that puts a view at a box that is given in points. */
+export function placed({ x, y, w, h }: Rect): BoxStyle {
   return { position: 'absolute', left: x, top: y, width: w, height: h }
+}
+
+/** The style that puts a view at `rect` in a parent of that size. */
+export function boxStyle(rect: Rect, parent: Size): BoxStyle {
+  return placed(nest(rect, { x: 0, y: 0, w: parent.width, h: parent.height }))
 }

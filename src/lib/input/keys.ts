@@ -3,7 +3,7 @@ import type { InputEvent } from '@/types/input'
 
 export type ShowKeyAction = 'next' | 'prev' | 'first' | 'last' | 'blank'
 /** These work the presenter's own screen. */
-export type ConsoleKeyAction = 'laser' | 'slides' | 'tools' | 'close'
+type ConsoleKeyAction = 'laser' | 'slides' | 'tools' | 'close'
 export type KeyAction = ShowKeyAction | ConsoleKeyAction | 'none'
 
 interface Binding {

@@ -1,10 +1,11 @@
 // Makes a PDF's strings fit to be titles and notes.
 import { LIMITS } from '@/lib/deck/limits'
+import { clip } from '@/lib/deck/words'
 
 /** At most `length` UTF-16 units, with an ellipsis where it was cut. */
 export function shorten(text: string, length: number): string {
   if (text.length <= length) return text
-  return `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$|\s+$/, '')}…`
+  return `${clip(text, length - 1).trimEnd()}…`
 }
 
 /** Without controls, and without the private glyphs that symbol fonts use for bullets. */

@@ -3,7 +3,7 @@ import { repository } from '@/data/repository'
 import { extensionOf } from '@/lib/deck/file-names'
 import { LIMITS } from '@/lib/deck/limits'
 import { countOf } from '@/lib/deck/words'
-import { isStorageFull } from '@/lib/errors'
+import { refuseWith } from '@/lib/errors'
 import { ARCHIVE_LIMITS, type DeckContents, type DeckReader } from '@/lib/office/contract'
 import type { OutlineSlide } from '@/lib/office/pptx-outline'
 import { fallbackTitle } from '@/lib/pdf/slide-fields'
@@ -19,9 +19,7 @@ const DROPPED =
   'Animations, transitions and embedded media were dropped: each slide is a still picture.'
 const TOO_LARGE = `This file unpacks to more than ${ARCHIVE_LIMITS.unpackedBytes / 1e9} GB or ${countOf(ARCHIVE_LIMITS.entries, 'part')}; export it as PDF and import that.`
 
-function unreadable(error: unknown): never {
-  throw isStorageFull(error) ? error : new Error(UNREADABLE, { cause: error })
-}
+const unreadable = refuseWith(UNREADABLE)
 
 function visibleSlides(outline: readonly OutlineSlide[]): (OutlineSlide & { index: number })[] {
   const visible = outline

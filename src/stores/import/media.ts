@@ -1,19 +1,13 @@
 // The importers of images and videos. Each file is decoded now, so that it cannot fail on stage.
 import { LIMITS, THUMBNAIL_SIDE } from '@/lib/deck/limits'
 import { copyExtension, extensionOf, titleFromFileName } from '@/lib/deck/file-names'
-import { isStorageFull } from '@/lib/errors'
+import { refuseWith } from '@/lib/errors'
 import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { media } from '@/platform/media'
 import type { Importer } from './types'
 
 /** Twice the width of a full HD output, so that a crop still has pixels to show. */
 const KEPT_SIDE = 4096
-
-function refuseWith(message: string): (error: unknown) => never {
-  return (error) => {
-    throw isStorageFull(error) ? error : new Error(message, { cause: error })
-  }
-}
 
 const badImage = refuseWith(
   'This image cannot be shown: it is damaged, or in a format that this device cannot read. Save it as JPEG or PNG.',

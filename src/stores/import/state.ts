@@ -19,7 +19,7 @@ export type Question =
       answer(side: NotesSide): void
     }
 
-export interface Progress {
+interface Progress {
   label: string
   /** From 0 to 1. */
   share: number

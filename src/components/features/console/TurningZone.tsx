@@ -7,7 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler'
-import { placed } from '@/lib/console/layout'
+import { placed } from '@/lib/geometry/rect'
 import { swipeTurn, type Turn } from '@/lib/input/touch'
 import { space } from '@/tokens/theme'
 import type { Point, Rect } from '@/types/geometry'

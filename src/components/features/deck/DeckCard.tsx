@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react'
 import { countOf, shortDate } from '@/lib/deck/words'
 import type { PresentationSummary } from '@/types/deck'
-import { Card } from './Card'
+import { PictureCard } from './PictureCard'
 
 interface Props {
   deck: PresentationSummary
@@ -14,7 +14,7 @@ export function DeckCard({ deck, onOpen, onMenu }: Props): ReactElement {
   const when = shortDate(deck.lastOpenedAt ?? deck.createdAt, new Date())
   const detail = `${deck.lastOpenedAt ? 'Opened' : 'Created'} ${when}`
   return (
-    <Card
+    <PictureCard
       slide={deck.firstSlide}
       title={deck.title}
       detail={detail}

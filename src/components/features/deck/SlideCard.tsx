@@ -9,7 +9,7 @@ import { SLIDE_TYPE_NAMES, slideDetail, slideName } from '@/lib/deck/words'
 import { SYSTEM_MIRRORS } from '@/stores/output'
 import { size, space } from '@/tokens/theme'
 import type { Slide } from '@/types/deck'
-import { Card } from './Card'
+import { PictureCard } from './PictureCard'
 
 interface Props {
   id: string
@@ -29,7 +29,7 @@ export const SlideCard = memo(function SlideCard({
   const number = index + 1
   const title = slide ? slideName(slide) : ''
   return (
-    <Card
+    <PictureCard
       prefix={`Slide ${number}: `}
       slide={slide}
       title={title}

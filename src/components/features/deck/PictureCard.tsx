@@ -49,7 +49,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   onMenu: () => void
 }
 
-export function Card(props: Props): ReactElement {
+export function PictureCard(props: Props): ReactElement {
   const {
     slide,
     title,
