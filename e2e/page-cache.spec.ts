@@ -113,7 +113,7 @@ async function importWithFailingWrites(phone, name) {
   await pickFiles(phone, await makePdf(6), async () => {
     await addSlide(phone, 'PDF')
     const cores = await phone.evaluate(() => Math.min(navigator.hardwareConcurrency, 4))
-    await expect.poll(() => painters(phone).length).toBe(cores)
+    await expect.poll(() => painters(phone).length).toBe(Math.ceil(cores * 1.5))
     for (const worker of painters(phone)) {
       await worker.evaluate((errorName) => {
         FileSystemSyncAccessHandle.prototype.write = () => {

@@ -2,7 +2,8 @@
 import { PdfWorker } from './pdf-worker'
 import type { Documents } from './types'
 
-const WORKERS = Math.min(navigator.hardwareConcurrency, 4)
+/** More than the cores, since a worker spends about a third of its time waiting for storage. */
+const WORKERS = Math.ceil(Math.min(navigator.hardwareConcurrency, 4) * 1.5)
 /** How long warmed workers wait for a file to be picked. */
 const WARM_MS = 120_000
 
