@@ -1,11 +1,10 @@
 // Documents on a phone, drawn by the system's renderers.
 import { FAULT_CODES, nativeDocuments, type Jpeg } from '@modules/podium'
 import { Platform } from 'react-native'
+import { WHOLE } from '@/lib/geometry/rect'
 import { fileAt, fileToWrite } from '@/platform/files'
-import type { Rect, Size } from '@/types/geometry'
+import type { Size } from '@/types/geometry'
 import { DocumentError, type Documents } from './types'
-
-const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 }
 
 /** A bitmap of this many pixels takes 64 MB; a larger request is drawn smaller. */
 const MAX_PIXELS = 4096 * 4096
@@ -40,7 +39,7 @@ export const documents: Documents = {
     return sizes
   },
 
-  async renderPage(file, page, width, { target, region = WHOLE_PAGE, thumbnail }) {
+  async renderPage(file, page, width, { target, region = WHOLE, thumbnail }) {
     const size = pageSizes.get(file)?.[page - 1]
     if (!size) throw new DocumentError('unreadable')
     const aspect = (size.width * region.w) / (size.height * region.h)

@@ -1,7 +1,8 @@
+import { WHOLE } from '@/lib/geometry/rect'
 import type { Point, Rect, Size } from '@/types/geometry'
 
 /** `region` of a picture in whole pixels: at least one each way, and never past its edges. */
-export function pixelBox(size: Size, region: Rect = { x: 0, y: 0, w: 1, h: 1 }): Point & Size {
+export function pixelBox(size: Size, region: Rect = WHOLE): Point & Size {
   const x = Math.min(size.width - 1, Math.max(0, Math.round(region.x * size.width)))
   const y = Math.min(size.height - 1, Math.max(0, Math.round(region.y * size.height)))
   return {
