@@ -8,11 +8,16 @@ import { makePdf, temporaryFile } from './make-pdf'
 import { addPreset } from './presets'
 import { addressField, browseTo } from './web'
 
-const LONG = 'Quarterly review of everything that happened in every region, Donaudampfschifffahrtsgesellschaft included'
+const LONG =
+  'Quarterly review of everything that happened in every region, Donaudampfschifffahrtsgesellschaft included'
 export const RIGHT_TO_LEFT = 'عرض تقديمي عن نتائج الربع الثالث لعام 2027 في جميع المناطق!'
 
 /** `url` is a page to make a slide of. `stop` is called with the name of each state reached. */
-export async function tour(phone: Page, url: string, stop: (name: string) => Promise<void>): Promise<void> {
+export async function tour(
+  phone: Page,
+  url: string,
+  stop: (name: string) => Promise<void>,
+): Promise<void> {
   const tab = (name: string): Promise<void> => phone.getByRole('tab', { name }).click()
   async function sheet(opener: string, name: string): Promise<void> {
     await button(phone, opener).click()
@@ -58,7 +63,12 @@ export async function tour(phone: Page, url: string, stop: (name: string) => Pro
   await sheet('Options for slide 2', 'slide menu')
 
   await openSlide(phone, 1)
-  await addPreset(phone, { kind: 'crop', name: LONG.slice(0, 40), rect: { x: 0, y: 0, w: 0.5, h: 0.5 }, onEntry: true })
+  await addPreset(phone, {
+    kind: 'crop',
+    name: LONG.slice(0, 40),
+    rect: { x: 0, y: 0, w: 0.5, h: 0.5 },
+    onEntry: true,
+  })
   await phone.getByRole('textbox', { name: 'Notes' }).fill(`${RIGHT_TO_LEFT}\n${LONG}`)
   await stop('web slide')
   await button(phone, 'Next slide').click()
@@ -72,7 +82,10 @@ export async function tour(phone: Page, url: string, stop: (name: string) => Pro
   await goBack(phone)
   await stop('Editor')
 
-  for (const [opener, sign] of [['Output format', 'Screen shape'], ['Export PDF', 'Include notes']] as const) {
+  for (const [opener, sign] of [
+    ['Output format', 'Screen shape'],
+    ['Export PDF', 'Include notes'],
+  ] as const) {
     await button(phone, opener).click()
     await screen(opener, sign)
     await goBack(phone)

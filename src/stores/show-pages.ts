@@ -44,7 +44,8 @@ export function watchPages(report: (action: ShowAction) => void): void {
       if (now.leftAddress !== before.leftAddress) {
         report({ action: 'pageMoved', id, strayed: now.leftAddress })
       }
-      if (now.failure !== before.failure) report({ action: now.failure ? 'loadFailed' : 'loaded', id })
+      if (now.failure !== before.failure)
+        report({ action: now.failure ? 'loadFailed' : 'loaded', id })
     }
   })
 }
