@@ -2,11 +2,18 @@
 
 const INTO_SHADOW = -1
 
+/** One move of the pointer is a dozen events, and a list can have thousands of rows to copy. */
+function indexOf(element: Element): number {
+  let index = 0
+  for (let at = element.previousElementSibling; at; at = at.previousElementSibling) index++
+  return index
+}
+
 export function pathOf(target: Node): number[] {
   const path: number[] = []
   for (let node: Node | null = target; node;) {
     const parent: ParentNode | null = node.parentNode
-    if (parent) path.unshift([...parent.children].indexOf(node as Element))
+    if (parent) path.unshift(indexOf(node as Element))
     else if (node instanceof ShadowRoot) path.unshift(INTO_SHADOW)
     node = node instanceof ShadowRoot ? node.host : parent
   }

@@ -35,15 +35,10 @@ export class Copy {
   private readonly assets = new Assets()
   private readonly animations = new Animations((id) => this.node(id))
   private readonly scrolls = new Map<number, Point>()
+  private previous: Copy | undefined
   private retired = false
 
-  /** `previous` stays on screen until this copy is revealed. */
-  constructor(
-    holder: HTMLElement,
-    viewing: Viewing,
-    private previous?: Copy,
-  ) {
-    if (previous?.previous) this.previous = previous.giveWay()
+  constructor(holder: HTMLElement, viewing: Viewing) {
     this.pictures = new Pictures(viewing, () => this.scrollAgain())
     this.player = new Replayer([], {
       root: holder,
@@ -66,6 +61,12 @@ export class Copy {
     wrap(this.document, 'createElement', (create, doc, [tag]) =>
       MATH_TAG.test(tag) ? doc.createElementNS(MATH_NAMESPACE, tag) : create(),
     )
+  }
+
+  /** `previous` stays on screen until this copy is revealed. */
+  succeed(previous: Copy | undefined): this {
+    this.previous = previous?.previous ? previous.giveWay() : previous
+    return this
   }
 
   node(id: number): Node | null {

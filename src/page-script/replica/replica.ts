@@ -15,6 +15,8 @@ import type { Viewing } from './pictures'
 
 /** The replicas may share a thread, and the audience's is to have it first. */
 const PREVIEW_DELAY_MS = 80
+/** A frame takes longer to make than a small page does to draw, so the next is made in a lull. */
+const SPARE_AFTER_MS = 150
 
 /** The frames that hold the copies inherit this, so nothing in a stream can run or navigate. */
 function policy(offline: boolean): string {
@@ -33,6 +35,7 @@ export function showStream(
   const viewing: Viewing = { offline, shown: true }
   /** The newest copy for each slot. A frame's slot is its parent's, a slash and its own id. */
   const copies = new Map<string, Copy>()
+  let spare: Copy | undefined
 
   function holderOf(slot: string): HTMLElement | null | undefined {
     if (slot === '') return document.body
@@ -45,12 +48,16 @@ export function showStream(
     if (part.kind === 'dom' && part.event.type === EventType.FullSnapshot) {
       const holder = holderOf(slot)
       if (!holder) return
-      copies.set(slot, new Copy(holder, viewing, copies.get(slot)))
+      const next = (slot === '' && spare) || new Copy(holder, viewing)
+      if (next === spare) spare = undefined
+      copies.set(slot, next.succeed(copies.get(slot)))
       for (const [other, copy] of copies) if (!copy.isInPlace()) copies.delete(other)
     }
     const copy = copies.get(slot)
     if (part.kind !== 'complete') return copy?.apply(part)
-    if ((await copy?.reveal()) && slot === '') line.send({ type: 'painted' })
+    if (!(await copy?.reveal()) || slot !== '') return
+    line.send({ type: 'painted' })
+    if (!offline) setTimeout(() => (spare ??= new Copy(document.body, viewing)), SPARE_AFTER_MS)
   }
 
   addPolicy(policy(offline))
