@@ -89,6 +89,51 @@ test('a player that is fed by POST plays live after a link, and a like is sent o
   expect(likes).toBe(1)
 })
 
+test('a tap beside a live video reaches the server once, whatever carries it', async ({
+  app: { phone },
+  serve,
+}) => {
+  const send = (path) => `onmessage = () => fetch('${path}', { method: 'POST' })`
+  const video = `<video ${SIZE} src="/film.webm" autoplay></video>`
+  const site = await serve({
+    '/film.webm': film(),
+    '/worker.js': (_, response) =>
+      response.writeHead(200, { 'content-type': 'text/javascript' }).end(send('/by-worker')),
+    '/helper': `<script>${send('/by-helper')}</script>`,
+    '/rent': `Rented${video}`,
+    '/': `<button id="vote">Vote</button><form action="/rent"><button id="rent">Rent</button></form>
+      ${video}<iframe src="/helper" hidden></iframe><script>
+      const worker = new Worker('/worker.js')
+      const add = (tag, src) => document.body.append(Object.assign(document.createElement(tag), { src }))
+      vote.onclick = () => {
+        new Image().src = '/by-image'
+        add('script', '/by-script')
+        add('iframe', '/by-frame')
+        worker.postMessage('vote')
+        frames[0].postMessage('vote')
+        vote.textContent = 'Voted'
+      }</script>`,
+  })
+  const output = await presentPages(phone, site.url)
+  await expect.poll(() => times(site, 'GET /helper')).toBeGreaterThan(1)
+  await expect(liveView(output)).toBeAttached()
+  await clickInPage(phone, '#vote')
+  await expectOutputText(output, 'Voted')
+  const caused = () => site.requests.filter((request) => /\/(by-|rent)/.test(request)).sort()
+  await expect.poll(() => caused().length).toBeGreaterThan(4)
+  expect(await outputMode(output)).toBe('live')
+
+  await clickInPage(phone, '#rent')
+  await expectOutputText(output, 'Rented')
+  await expect
+    .poll(() => readOutput(output, 'video', (video) => video.currentTime))
+    .toBeGreaterThan(1.5)
+  expect(caused()).toEqual([
+    ...['GET /by-frame', 'GET /by-image', 'GET /by-script', 'GET /rent?'],
+    ...['POST /by-helper', 'POST /by-worker'],
+  ])
+})
+
 test('a video from another origin plays live, and in the stream of a one-time page', async ({
   app: { phone },
   serve,

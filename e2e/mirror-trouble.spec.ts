@@ -75,7 +75,7 @@ test('a flood of forged messages and alerts does not block Next', async ({
       ${FORGE}
       setInterval(() => {
         for (let count = 0; count < 100; count++) {
-          send({ type: 'hello', seed: 1 })
+          send({ type: 'hello', seed: 1, redirected: false })
           send({ type: 'ready' })
           send({ type: 'check', media: 'video', digest: null })
           send({ action: 'next' })

@@ -148,6 +148,19 @@ test('no kind of request that a tap causes reaches the server twice', async ({
     ])
 })
 
+test("the output's copy of a picture sets no cookie", async ({ app: { phone }, serve }) => {
+  let loads = 0
+  const site = await serve({
+    '/': '<img src="/puzzle">',
+    '/puzzle': (request, response) =>
+      square('lime')(request, response.setHeader('set-cookie', `puzzle=${++loads}`)),
+  })
+  const output = await presentPages(phone, site.url)
+  await expect(liveView(output)).toBeAttached()
+  expect(loads).toBe(2)
+  expect(await phone.context().cookies(site.url)).toMatchObject([{ value: '1' }])
+})
+
 test('drift changes the output to the stream with no flash', async ({ app: { phone }, serve }) => {
   const site = await serve({
     '/': `${BIG}<body style="background: blue"><button onclick="this.textContent = 'Real: ' + event.isTrusted">Ask</button>`,

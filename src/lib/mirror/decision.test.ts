@@ -104,6 +104,14 @@ it('returns to live for a video that is reached by a link or by routing', () => 
   expect(after(linked, 'touched', at(HOME)).live).toMatchObject({ address: HOME, load: 3 })
 })
 
+it('loads the result of a form again only if the server redirected to it', () => {
+  const sent = after(LIVE, 'touched', 'submitted')
+  const arrive = (opened) => after(sent, opened, at(WATCH), media('video'), 'loaded')
+  expect(arrive('opened').live).toBeNull()
+  expect(arrive({ type: 'opened', redirected: true }).live).toMatchObject({ address: WATCH })
+  expect(after(arrive('opened'), 'opened', media('video'), 'loaded').live).not.toBeNull()
+})
+
 it('streams a WebGL page whose drags a late display has missed', () => {
   const dragged = after(UNDECIDED, at(HOME), media('webgl'), 'loaded', 'touched')
   expect(after(dragged, ...PLUG).live).toBeNull()

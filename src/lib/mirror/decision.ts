@@ -31,6 +31,10 @@ export interface Decision {
   browsed: boolean
   /** The presenter has acted in this document. */
   touched: boolean
+  /** This document has sent a form, so the next one is its result. */
+  submitted: boolean
+  /** This document answers a form, and to load it again would send that again. */
+  isResult: boolean
   /** The address at which this document's live view was given up. */
   givenUp: string | null
   live: LiveView | null
@@ -43,13 +47,17 @@ export type Happening =
   | { type: 'address'; address: string; moving: boolean }
   | { type: 'media'; media: Media }
   | { type: 'verdict'; same: boolean }
-  /** `started`: the leader loads the slide's address. `opened`: any new document begins. */
-  | { type: 'started' | 'opened' | 'loaded' | 'touched' | 'unsafe' | 'liveReady' }
+  /** Any new document begins. */
+  | { type: 'opened'; redirected?: boolean }
+  /** `started`: the leader loads the slide's address. */
+  | { type: 'started' | 'loaded' | 'touched' | 'submitted' | 'unsafe' | 'liveReady' }
 
 const NEW_DOCUMENT = {
   loaded: false,
   media: 'none',
   touched: false,
+  submitted: false,
+  isResult: false,
   givenUp: null,
   live: null,
 } as const
@@ -89,7 +97,9 @@ function apply(state: Decision, happening: Happening): Decision {
     case 'started':
       return { ...state, ...NEW_DOCUMENT, browsed: false, loads: 0 }
     case 'opened':
-      return { ...state, ...NEW_DOCUMENT }
+      return { ...state, ...NEW_DOCUMENT, isResult: state.submitted && !happening.redirected }
+    case 'submitted':
+      return { ...state, submitted: true }
     case 'loaded':
       return { ...state, loaded: true }
     case 'address':
@@ -120,7 +130,8 @@ function stillFits({ media, touched, address, moving }: Decision, live: LiveView
 
 function mayLoad(state: Decision): boolean {
   if (!state.plugged || !state.loaded || state.moving || state.loads >= MAX_LOADS) return false
-  if (state.givenUp === pageOf(state.address) || !isRepeatable(state.address)) return false
+  if (state.isResult || state.givenUp === pageOf(state.address)) return false
+  if (!isRepeatable(state.address)) return false
   if (state.media === 'video') return true
   return state.media === 'webgl' ? !state.touched : !state.browsed
 }

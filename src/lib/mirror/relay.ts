@@ -45,7 +45,7 @@ export class Relay {
 
   /** The leader has no page to show. */
   stop(): void {
-    this.open(0)
+    this.open(0, false)
     this.update({ leaderReady: false })
     this.happen({ type: 'stream', painted: false })
   }
@@ -103,11 +103,13 @@ export class Relay {
       case undefined:
         return
       case 'hello':
-        return frame === '' ? this.open(message.seed) : undefined
+        return frame === '' ? this.open(message.seed, message.redirected) : undefined
       case 'ready':
         return frame === '' ? void this.finishLoading() : undefined
       case 'typing':
         return this.update({ typing: message.typing })
+      case 'submitted':
+        return frame === '' ? this.happen(message) : undefined
       case 'touched':
       case 'unsafe':
         return this.happen(message)
@@ -129,10 +131,10 @@ export class Relay {
     this.update({ leaderReady: true, decision: decide(this.state.decision, { type: 'loaded' }) })
   }
 
-  private open(seed: number): void {
+  private open(seed: number, redirected: boolean): void {
     this.finder = createMediaFinder()
     this.sent.settings = ''
-    const decision = decide(this.state.decision, { type: 'opened' })
+    const decision = decide(this.state.decision, { type: 'opened', redirected })
     this.update({ decision, seed, typing: false })
   }
 

@@ -42,7 +42,7 @@ it('does not let an inner frame speak for the page', () => {
   const [relay, replica] = [new Relay(() => {}), vi.fn()]
   relay.hearReplica('{"type":"hello"}', replica, 'preview')
   for (const message of [
-    { type: 'hello', seed: 7 },
+    { type: 'hello', seed: 7, redirected: false },
     { type: 'stream', slot: '', part: '' },
   ]) {
     relay.hearLeader(JSON.stringify(message), '0', 0)

@@ -48,10 +48,11 @@ const response = z.object({
 })
 
 export const fromLeader = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hello'), seed: z.int() }),
+  z.object({ type: z.literal('hello'), seed: z.int(), redirected: z.boolean() }),
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('typing'), typing: z.boolean() }),
   z.object({ type: z.literal('touched') }),
+  z.object({ type: z.literal('submitted') }),
   z.object({ type: z.literal('unsafe') }),
   /** `digest` is null where the page cannot be compared, or need not be. */
   z.object({ type: z.literal('check'), media, digest: z.nullable(z.int()) }),

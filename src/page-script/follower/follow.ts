@@ -7,11 +7,16 @@ import { mediaOfDocument, ownPlayers, writePlayback } from '@/page-script/common
 import { nodeAt, scrollNode } from '@/page-script/common/paths'
 import { seedRandom } from '@/page-script/common/random'
 import { paintable } from '@/page-script/common/time'
+import { shareAlarm } from './alarm'
 import { awaitAnswers } from './answers'
 import { keepMute, pretendPointerCapture, stayPut } from './manners'
 import { guardNetwork } from './network'
+import { guardSideDoors } from './side-doors'
 import { keepStoragePrivate } from './storage'
 import { compareChecks } from './verdicts'
+
+/** The presenter only looks around with these, and the page may still be loading its player. */
+const LOOKS = /move$|over$|out$|enter$|leave$|^wheel$/
 
 /** False if this view has no such element. */
 function replay(input: Sent<'input'>): boolean {
@@ -34,6 +39,13 @@ export function follow(
   const refused = hasMedia ? () => undefined : unsafe
   const answers = hasMedia ? awaitAnswers() : null
   const seal = guardNetwork(answers, refused)
+  // A video plays on without a frame or a picture beside it. A scene would be drawn wrong.
+  const spoiled = (): void => void (mediaOfDocument() === 'webgl' && unsafe())
+  const doors = hasMedia ? guardSideDoors(spoiled) : null
+  const acted = shareAlarm(line.nested, () => {
+    seal()
+    doors?.shut()
+  })
   const compare = compareChecks((same) => line.send({ type: 'verdict', same }))
   keepStoragePrivate()
   stayPut(refused)
@@ -46,9 +58,10 @@ export function follow(
       case 'input':
         // Only a plain page's seal, which is the browser's own, holds against a late start.
         // A video does without input, since its state is sent.
-        if (late && hasMedia) return mediaOfDocument() === 'webgl' && unsafe()
-        seal()
-        return replay(message) || refused()
+        if (late && hasMedia) return spoiled()
+        if (LOOKS.test(message.event)) seal()
+        else acted()
+        return (doors?.withoutWorkers(() => replay(message)) ?? replay(message)) || refused()
       case 'scroll': {
         const node = nodeAt(message.path)
         if (message.prompted && (message.x || message.y)) seal()

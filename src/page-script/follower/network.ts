@@ -6,7 +6,7 @@ import type { Answers } from './answers'
 
 /** The browser itself then refuses every kind of request, whoever makes it. */
 const PLAIN_SEAL = "default-src 'unsafe-inline' 'unsafe-eval' data: blob:; form-action 'none'"
-/** A player still needs its pictures and code. Its `fetch` and XHR wait for the leader's answers. */
+/** A player still needs its media and pictures. Its `fetch` and XHR wait for the leader's answers. */
 const MEDIA_SEAL = "form-action 'none'"
 
 /**

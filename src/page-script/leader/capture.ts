@@ -3,6 +3,8 @@ import { recordEvent } from '@/page-script/common/events'
 import { isField, readField } from '@/page-script/common/fields'
 import { pathOf, scrollerOf } from '@/page-script/common/paths'
 import { listen, targetOf } from '@/page-script/common/roots'
+import { clearTimeout, setTimeout } from '@/page-script/common/time'
+import { wrap } from '@/page-script/common/wrap'
 import { holdsSecret, isSecret } from './secrets'
 import type { Leader } from './types'
 
@@ -15,10 +17,19 @@ const SEQUELS = [
   ...['touchstart', 'touchmove', 'touchend', 'touchcancel', 'keypress', 'keyup'],
   ...['focus', 'blur', 'focusin', 'focusout', 'submit'],
 ]
+const SCROLLS = ['wheel', 'touchmove']
+const SCROLL_REST_MS = 150
 
 /** `onInput` is called after anything that may have changed the screen. */
 export function captureInput(leader: Leader, onInput: () => void): void {
   let clickedLabel: HTMLLabelElement | null = null
+  let scrolling: number | undefined
+
+  /** Offsets are sent as state, so comparing the views can wait until the page is at rest. */
+  function onScroll(): void {
+    clearTimeout(scrolling)
+    scrolling = setTimeout(onInput, SCROLL_REST_MS)
+  }
 
   /** A replayed click does these by itself, and would otherwise do them twice. */
   function followsFromClick(event: Event, target: Element): boolean {
@@ -47,7 +58,8 @@ export function captureInput(leader: Leader, onInput: () => void): void {
       ...recordEvent(event),
       field: edits && isField(target) ? readField(target) : undefined,
     })
-    onInput()
+    if (SCROLLS.includes(event.type)) onScroll()
+    else onInput()
   }
 
   function hear(event: Event): void {
@@ -69,7 +81,7 @@ export function captureInput(leader: Leader, onInput: () => void): void {
     if (leader.settings.replay === 'off' || (node.ownerDocument ?? node) !== document) return
     const { scrollLeft: x, scrollTop: y } = scrollerOf(node)
     leader.send({ type: 'scroll', path: pathOf(node), x, y, prompted: leader.touched })
-    onInput()
+    onScroll()
   }
 
   for (const type of [...ACTS, ...HOVERS, ...SEQUELS]) {
@@ -79,4 +91,14 @@ export function captureInput(leader: Leader, onInput: () => void): void {
   listen(['change', 'submit'], (event) => event.currentTarget instanceof ShadowRoot && hear(event))
   listen(['scroll'], (event) => sendScroll(event.target as Node))
   leader.on('replay', () => sendScroll(document))
+}
+
+/** Says when the browser is about to send a form, rather than the page's own script. */
+export function reportForms(leader: Leader): void {
+  const report = (): void => leader.send({ type: 'submitted' })
+  addEventListener('submit', (event) => event.defaultPrevented || report())
+  wrap(HTMLFormElement.prototype, 'submit', (submit) => {
+    report()
+    submit()
+  })
 }

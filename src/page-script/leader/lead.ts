@@ -5,7 +5,7 @@ import { newSeed, seedRandom } from '@/page-script/common/random'
 import { paintable } from '@/page-script/common/time'
 import { streamDocument } from '@/page-script/stream/stream'
 import { shareAnswers } from './answers'
-import { captureInput } from './capture'
+import { captureInput, reportForms } from './capture'
 import { reportChecks } from './checks'
 import { linkFrames } from './frames'
 import { actRemotely } from './remote'
@@ -46,13 +46,16 @@ export function lead(line: Line<FromLeader, ToLeader>): void {
   line.onReceive((message) =>
     message.type === 'settings' ? apply(message.settings) : act(message),
   )
-  line.send({ type: 'hello', seed })
+  const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[]
+  const hello = { type: 'hello', seed, redirected: !!load?.redirectCount } as const
+  line.send(hello)
+  reportForms(leader)
   void ready.then(() => line.send({ type: 'ready' }))
   // A phone may bring a document back from its history cache, script and all.
   addEventListener('pageshow', ({ persisted }) => {
     if (!persisted) return
     apply({ ...leader.settings, recording: 0, replay: 'off' })
-    line.send({ type: 'hello', seed })
+    line.send(hello)
     line.send({ type: 'ready' })
   })
 }

@@ -14,7 +14,7 @@ import { DialogSlot } from './dialogs'
 import { addFrame, scriptDocument, type Frame } from './frame-element'
 import { claimFrame, releaseFrames } from './owners'
 import type { Commit, FrameId, FrameOwner, Request, Response } from './owners'
-import { listenToFrames } from './router'
+import { dropFileCookies, listenToFrames } from './router'
 import { SiteCrossing } from './site-crossing'
 
 const SUCCESSOR_MS = { idle: 50, loading: 1000 }
@@ -106,6 +106,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
 
   identified({ tabId, frameId }: FrameId): void {
     this.id = { tabId, frameId }
+    if (!this.keepsCookies) dropFileCookies(tabId)
     this.frame?.element.contentWindow?.location.replace(this.location.url)
   }
 

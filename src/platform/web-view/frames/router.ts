@@ -14,6 +14,7 @@ const REPLY_LIFETIME_MS = 30_000
 const STAY = { redirectUrl: 'data:application/octet-stream,' }
 
 const replies = new Map<string, string>()
+const followerTabs = new Set<number>()
 const isSite = (url: string) => isWebAddress(url) && !url.startsWith(`${VIEW_ORIGIN}/`)
 
 async function reply(request: Request): Promise<unknown> {
@@ -76,6 +77,17 @@ function onConnect({ name, sender, onDisconnect }: chrome.runtime.Port): void {
   if (name !== LIFELINE || !tab?.id || !frameId || !documentId) return
   const frame = { tabId: tab.id, frameId }
   onDisconnect.addListener(() => ownerOf(frame)?.ended(documentId))
+}
+
+/** Each response then waits for the app, so the files of the presenter's own window are spared. */
+export function dropFileCookies(tabId: number): void {
+  if (followerTabs.has(tabId)) return
+  followerTabs.add(tabId)
+  chrome.webRequest.onHeadersReceived.addListener(
+    (response) => editResponse(response),
+    { urls: SITES, tabId, types: ['image', 'script', 'stylesheet', 'font', 'media'] },
+    ['blocking', 'responseHeaders', 'extraHeaders'],
+  )
 }
 
 export function listenToFrames(): void {
