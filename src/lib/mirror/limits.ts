@@ -4,6 +4,8 @@
 export const MAX_MESSAGE_LENGTH = 16_000_000
 export const MESSAGES_PER_SECOND = 1000
 export const CHARACTERS_PER_SECOND = 12_000_000
+/** After this many messages over its rate, a document is no longer heard on the desktop. */
+export const MAX_EXCESS_MESSAGES = 10_000
 
 /** A view may spend this many seconds' worth at once, as a page does when it loads. */
 const BURST_SECONDS = 4

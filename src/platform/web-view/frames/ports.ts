@@ -1,5 +1,6 @@
 // The ports to the documents inside one iframe. The browser names each sender's window, so no page
 // can speak for another view or for another frame.
+import { createAllowance, MAX_EXCESS_MESSAGES } from '@/lib/mirror/limits'
 import { HELLO } from '@/lib/web/wire'
 
 export interface PortListeners {
@@ -47,7 +48,11 @@ export function openPorts(element: HTMLIFrameElement, listeners: PortListeners):
     ports.set(sender, port)
     hellos.set(port, data)
     port.postMessage(HELLO)
+    const allow = createAllowance()
+    let excess = 0
     port.onmessage = (event) => {
+      // Even a dropped message costs the app's thread some time, so a flood loses its port.
+      if (!allow(0, event.timeStamp) && ++excess > MAX_EXCESS_MESSAGES) return port.close()
       const name = nameOf(sender)
       if (name !== undefined) listeners.onWire(event.data, name)
     }
