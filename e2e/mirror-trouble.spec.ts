@@ -10,14 +10,16 @@ const FORGE = `const { port1, port2 } = new MessageChannel()
   top.postMessage('${HELLO}', '*', [port2])
   const send = (message) => port1.postMessage('${CARRIED}' + JSON.stringify(message))`
 
-test('a failed load shows the placeholder, and Retry brings the page back', async ({
+test('a failed load shows the placeholder, and Retry asks for the page once', async ({
   app: { phone },
   serve,
 }) => {
   let down = true
+  let reports = 0
   const site = await serve({
     '/': '<a href="/report" style="font-size: 60px">Report</a>',
-    '/report': (request, response) => (down ? request.destroy() : response.end('All is well')),
+    '/report': (request, response) =>
+      down ? request.destroy() : response.end(`Report ${++reports}`),
   })
   const output = await presentPages(phone, site.url)
   await expectOutputText(output, 'Report')
@@ -26,8 +28,10 @@ test('a failed load shows the placeholder, and Retry brings the page back', asyn
 
   down = false
   await button(phone, 'Retry').click()
-  await expectOutputText(output, 'All is well')
+  await expectOutputText(output, 'Report 1')
   await expect.poll(() => colourOn(output, 0.1, 0.9)).toBe('white')
+  await expect(output.getByTestId('page-live')).toHaveCount(0)
+  expect(reports).toBe(1)
 })
 
 test('a forged stream runs no script and opens no page on the output', async ({
@@ -75,7 +79,7 @@ test('a flood of forged messages and alerts does not block Next', async ({
       ${FORGE}
       setInterval(() => {
         for (let count = 0; count < 100; count++) {
-          send({ type: 'hello', seed: 1, redirected: false })
+          send({ type: 'hello', seed: 1 })
           send({ type: 'ready' })
           send({ type: 'check', media: 'video', digest: null })
           send({ action: 'next' })

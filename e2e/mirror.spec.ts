@@ -14,15 +14,11 @@ import {
 } from './driver/mirror'
 import { colourAt, colourName, colourOn, plugDisplay, recordFrames, unplug } from './driver/output'
 import { present, rehearse } from './driver/show'
+import { reply, times } from './driver/site'
 import { expect, test } from './fixtures'
 
 const BIG = '<style>body { font: 40px sans-serif } input, button { font: inherit }</style>'
 const valueOf = (field) => field.value
-const times = (site, request) => site.requests.filter((other) => other === request).length
-const reply = (type, body, headers) => (_, response) =>
-  response
-    .writeHead(200, { 'content-type': type, 'cache-control': 'no-store', ...headers })
-    .end(body)
 const square = (colour) =>
   reply(
     'image/svg+xml',

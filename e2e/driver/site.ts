@@ -1,9 +1,12 @@
 // A web site on loopback, for slides to show.
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http'
+import { createServer } from 'node:http'
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
 
+export type Handler = (request: IncomingMessage, response: ServerResponse) => void
+
 /** A page's HTML, or a handler for anything else. */
-export type Route = string | ((request: IncomingMessage, response: ServerResponse) => void)
+export type Route = string | Handler
 
 export interface Site {
   /** The origin, with no slash after it. */
@@ -12,6 +15,17 @@ export interface Site {
   requests: string[]
   close(): void
 }
+
+export const times = (site: Site, request: string): number =>
+  site.requests.filter((other) => other === request).length
+
+/** Answers with something that no browser keeps, so that each use of it is a request. */
+export const reply =
+  (type: string, body: string | Buffer, headers?: OutgoingHttpHeaders): Handler =>
+  (_, response) =>
+    response
+      .writeHead(200, { 'content-type': type, 'cache-control': 'no-store', ...headers })
+      .end(body)
 
 export async function serveSite(routes: Record<string, Route>): Promise<Site> {
   const requests: string[] = []

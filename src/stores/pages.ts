@@ -96,6 +96,7 @@ export class Page {
       post,
       surface && (scroll?.x || scroll?.y) ? () => surface.settle(scroll) : null,
     )
+    if (pageStatus(this.id).retryAt) this.relay.happen({ type: 'touched' })
   }
 
   noteLocation({ url, loading, canGoBack }: PageLocation): void {

@@ -1,9 +1,6 @@
 // Decides whether the output runs the page itself (live) or shows the leader's document (stream).
 import { isRepeatable } from './repeatable'
-import type { Media } from './wire'
 
-/** A page that keeps asking to be loaded again stays in the stream after this many loads. */
-export const MAX_LOADS = 50
 /** A live view that keeps falling out of step is given up, rather than swapped for ever. */
 const MAX_SLIPS = 3
 
@@ -26,17 +23,12 @@ export interface Decision {
   /** The leader is on its way to `address`, and what is known of its page may be of the last one. */
   moving: boolean
   loaded: boolean
-  media: Media
+  /** The document has shown video or WebGL. */
+  hasMedia: boolean
   /** The presenter has acted since the slide's address was loaded, so replay cannot catch up. */
   browsed: boolean
-  /** The presenter has acted in this document. */
-  touched: boolean
-  /** This document has sent a form, so the next one is its result. */
-  submitted: boolean
-  /** This document answers a form, and to load it again would send that again. */
-  isResult: boolean
-  /** The address at which this document's live view was given up. */
-  givenUp: string | null
+  /** There is no live view until the slide starts again. */
+  givenUp: boolean
   live: LiveView | null
   loads: number
 }
@@ -45,22 +37,11 @@ export type Happening =
   | { type: 'plugged'; plugged: boolean }
   | { type: 'stream'; painted: boolean }
   | { type: 'address'; address: string; moving: boolean }
-  | { type: 'media'; media: Media }
   | { type: 'verdict'; same: boolean }
-  /** Any new document begins. */
-  | { type: 'opened'; redirected?: boolean }
-  /** `started`: the leader loads the slide's address. */
-  | { type: 'started' | 'loaded' | 'touched' | 'submitted' | 'unsafe' | 'liveReady' }
+  /** `started`: the leader loads the slide's address. `opened`: any new document begins. */
+  | { type: 'started' | 'opened' | 'loaded' | 'media' | 'touched' | 'unsafe' | 'liveReady' }
 
-const NEW_DOCUMENT = {
-  loaded: false,
-  media: 'none',
-  touched: false,
-  submitted: false,
-  isResult: false,
-  givenUp: null,
-  live: null,
-} as const
+const NEW_DOCUMENT = { loaded: false, hasMedia: false, live: null } as const
 
 export const UNDECIDED: Decision = {
   ...NEW_DOCUMENT,
@@ -69,21 +50,15 @@ export const UNDECIDED: Decision = {
   address: '',
   moving: false,
   browsed: false,
+  givenUp: false,
   loads: 0,
 }
 
-const pageOf = (address: string): string => address.replace(/#.*/s, '')
-
-const giveUp = (state: Decision): Decision => ({
-  ...state,
-  live: null,
-  givenUp: pageOf(state.address),
-})
+const giveUp = (state: Decision): Decision => ({ ...state, live: null, givenUp: true })
 
 function judge(state: Decision, live: LiveView, same: boolean): Decision {
   const slips = live.slips + Number(live.same && !same)
-  // A player's page may differ for a while, and is worth having back when it plays.
-  const lost = !same && !live.hasMedia && (state.touched || slips >= MAX_SLIPS)
+  const lost = !same && (state.browsed || slips >= MAX_SLIPS)
   return lost ? giveUp(state) : { ...state, live: { ...live, same, slips } }
 }
 
@@ -95,22 +70,19 @@ function apply(state: Decision, happening: Happening): Decision {
     case 'stream':
       return { ...state, streamPainted: happening.painted }
     case 'started':
-      return { ...state, ...NEW_DOCUMENT, browsed: false, loads: 0 }
+      return { ...state, ...NEW_DOCUMENT, browsed: false, givenUp: false }
     case 'opened':
-      return { ...state, ...NEW_DOCUMENT, isResult: state.submitted && !happening.redirected }
-    case 'submitted':
-      return { ...state, submitted: true }
+      // Any page after the slide's own may answer a tap, even one in a frame that is not heard.
+      return { ...state, ...NEW_DOCUMENT, givenUp: state.givenUp || state.loaded }
     case 'loaded':
       return { ...state, loaded: true }
     case 'address':
       return { ...state, address: happening.address, moving: happening.moving }
     case 'media':
-      return { ...state, media: happening.media }
+      return { ...state, hasMedia: true }
     case 'touched': {
-      const touched = { ...state, touched: true, browsed: true }
-      // A video's position can be set at any time. Anything else needs every input.
-      const missed = live && !(live.hasMedia ? live.ready || state.media !== 'webgl' : live.same)
-      return missed ? giveUp(touched) : touched
+      const touched = { ...state, browsed: true }
+      return live?.same ? touched : giveUp(touched)
     }
     case 'unsafe':
       return giveUp(state)
@@ -121,28 +93,16 @@ function apply(state: Decision, happening: Happening): Decision {
   }
 }
 
-function stillFits({ media, touched, address, moving }: Decision, live: LiveView): boolean {
-  if (live.hasMedia !== (media !== 'none')) return false
-  // A site that routes to another video is loaded anew there, as replay may have chosen otherwise.
-  const routed = touched && !moving && pageOf(address) !== pageOf(live.address)
-  return !(media === 'video' && routed)
-}
-
-function mayLoad(state: Decision): boolean {
-  if (!state.plugged || !state.loaded || state.moving || state.loads >= MAX_LOADS) return false
-  if (state.isResult || state.givenUp === pageOf(state.address)) return false
-  if (!isRepeatable(state.address)) return false
-  if (state.media === 'video') return true
-  return state.media === 'webgl' ? !state.touched : !state.browsed
+function mayLoad({ plugged, loaded, moving, browsed, givenUp, address }: Decision): boolean {
+  return plugged && loaded && !moving && !browsed && !givenUp && isRepeatable(address)
 }
 
 export function decide(before: Decision, happening: Happening): Decision {
   const state = apply(before, happening)
-  if (state.live && stillFits(state, state.live)) return state
-  if (!mayLoad(state)) return { ...state, live: null }
-  const { address, media } = state
+  const { address, hasMedia } = state
+  if (state.live?.hasMedia === hasMedia || !mayLoad(state)) return state
   const load = state.loads + 1
-  const live = { load, address, hasMedia: media !== 'none', ready: false, same: false, slips: 0 }
+  const live = { load, address, hasMedia, ready: false, same: false, slips: 0 }
   return { ...state, loads: load, live }
 }
 

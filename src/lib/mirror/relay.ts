@@ -1,6 +1,5 @@
 // Carries one page's messages from its leader to the views that follow it, as the decision allows.
 import { decide, shownView, UNDECIDED, type Decision, type Happening } from './decision'
-import { createMediaFinder } from './media-finder'
 import {
   decode,
   fromFollower,
@@ -8,7 +7,6 @@ import {
   fromReplica,
   type LeaderSettings,
   type ToLeader,
-  type ToReplica,
 } from './wire'
 
 /** Hands a string to one frame of a view. The top frame is ''. */
@@ -28,11 +26,12 @@ export class Relay {
   private leader: Post | null = null
   private follower: Post | null = null
   private readonly replicas = new Map<Post, 'output' | 'preview'>()
-  private finder = createMediaFinder()
+  private documents = 0
   private active = false
   private recording = 0
   private restore: (() => Promise<void>) | null = null
-  private sent = { settings: '', shown: '' }
+  private stuck = false
+  private sentSettings = ''
 
   constructor(private readonly onChange: (state: RelayState) => void) {}
 
@@ -45,7 +44,7 @@ export class Relay {
 
   /** The leader has no page to show. */
   stop(): void {
-    this.open(0, false)
+    this.open(0)
     this.update({ leaderReady: false })
     this.happen({ type: 'stream', painted: false })
   }
@@ -83,8 +82,10 @@ export class Relay {
     const message = decode(fromReplica, text)
     if (message?.type === 'hello') {
       this.replicas.set(post, use)
-      this.sent.shown = ''
       this.resend()
+    } else if (message?.type === 'stuck') {
+      this.stuck = true
+      this.update({})
     } else if (message && use === 'output' && this.state.leaderReady) {
       this.happen({ type: 'stream', painted: true })
     }
@@ -94,22 +95,20 @@ export class Relay {
     const message = decode(fromFollower, text)
     if (message?.type === 'unsafe') this.happen(message)
     if (message?.type === 'ready' && frame === '') this.happen({ type: 'liveReady' })
-    if (message?.type === 'verdict' && frame === this.finder.frame()) this.happen(message)
+    if (message?.type === 'verdict' && frame === '') this.happen(message)
   }
 
-  hearLeader(text: string, frame: string, nowMs: number): void {
+  hearLeader(text: string, frame: string): void {
     const message = decode(fromLeader, text)
     switch (message?.type) {
       case undefined:
         return
       case 'hello':
-        return frame === '' ? this.open(message.seed, message.redirected) : undefined
+        return frame === '' ? this.open(message.seed) : undefined
       case 'ready':
         return frame === '' ? void this.finishLoading() : undefined
       case 'typing':
         return this.update({ typing: message.typing })
-      case 'submitted':
-        return frame === '' ? this.happen(message) : undefined
       case 'touched':
       case 'unsafe':
         return this.happen(message)
@@ -118,23 +117,23 @@ export class Relay {
         if (frame === '' || message.slot !== '') for (const post of this.replicas.keys()) post(text)
         return
       case 'check':
-        this.happen({ type: 'media', media: this.finder.note(frame, message.media, nowMs) })
+        if (frame === '' && message.media !== 'none') this.happen({ type: 'media' })
     }
     if (this.state.decision.live?.ready) this.follower?.(text, frame)
   }
 
   private async finishLoading(): Promise<void> {
-    const { finder } = this
+    const { documents } = this
     if (this.restore && !this.state.decision.browsed) await this.restore()
-    // Each document has a finder of its own, so this one is still the leader's.
-    if (finder !== this.finder) return
+    if (documents !== this.documents) return
     this.update({ leaderReady: true, decision: decide(this.state.decision, { type: 'loaded' }) })
   }
 
-  private open(seed: number, redirected: boolean): void {
-    this.finder = createMediaFinder()
-    this.sent.settings = ''
-    const decision = decide(this.state.decision, { type: 'opened', redirected })
+  private open(seed: number): void {
+    this.documents += 1
+    this.stuck = false
+    this.sentSettings = ''
+    const decision = decide(this.state.decision, { type: 'opened' })
     this.update({ decision, seed, typing: false })
   }
 
@@ -146,20 +145,17 @@ export class Relay {
       active: this.active,
       recording: uses.length > 0 && this.state.leaderReady ? this.recording : 0,
       audience: watched ? 'output' : uses.includes('preview') ? 'preview' : 'nobody',
+      stuck: this.stuck,
       replay: !decision.live?.ready ? 'off' : decision.live.hasMedia ? 'answers' : 'input',
     }
   }
 
   private update(change: Partial<RelayState>): void {
     this.state = { ...this.state, ...change }
-    const shown: ToReplica = { type: 'shown', shown: shownView(this.state.decision) !== 'live' }
-    const settings: ToLeader = { type: 'settings', settings: this.settings() }
-    const before = this.sent
-    this.sent = { settings: JSON.stringify(settings), shown: JSON.stringify(shown) }
-    if (this.sent.settings !== before.settings) this.leader?.(this.sent.settings)
-    for (const [post, use] of this.replicas) {
-      if (use === 'output' && this.sent.shown !== before.shown) post(this.sent.shown)
-    }
+    const message: ToLeader = { type: 'settings', settings: this.settings() }
+    const settings = JSON.stringify(message)
+    if (settings !== this.sentSettings) this.leader?.(settings)
+    this.sentSettings = settings
     this.onChange(this.state)
   }
 }

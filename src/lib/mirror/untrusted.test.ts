@@ -30,7 +30,7 @@ it('ignores anything that is not one of its messages', async () => {
         nearMiss.map((it) => JSON.stringify(it)),
       ),
       (text) => {
-        relay.hearLeader(text, '', 0)
+        relay.hearLeader(text, '')
         relay.hearFollower(text, '')
       },
     ),
@@ -42,13 +42,23 @@ it('does not let an inner frame speak for the page', () => {
   const [relay, replica] = [new Relay(() => {}), vi.fn()]
   relay.hearReplica('{"type":"hello"}', replica, 'preview')
   for (const message of [
-    { type: 'hello', seed: 7, redirected: false },
+    { type: 'hello', seed: 7 },
     { type: 'stream', slot: '', part: '' },
   ]) {
-    relay.hearLeader(JSON.stringify(message), '0', 0)
+    relay.hearLeader(JSON.stringify(message), '0')
   }
   expect(relay.state.seed).toBe(0)
   expect(replica).not.toHaveBeenCalled()
+})
+
+it('asks the leader for every picture of a video that the output cannot play', () => {
+  const [relay, leader] = [new Relay(() => {}), vi.fn()]
+  const stuck = () => JSON.parse(leader.mock.lastCall[0]).settings.stuck
+  relay.start(leader, null)
+  relay.hearReplica('{"type":"stuck"}', vi.fn(), 'output')
+  expect(stuck()).toBe(true)
+  relay.hearLeader('{"type":"hello","seed":1}', '')
+  expect(stuck()).toBe(false)
 })
 
 it('holds a flood to its rate, and recovers', () => {

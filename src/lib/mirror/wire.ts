@@ -43,16 +43,16 @@ const response = z.object({
   type: z.literal('response'),
   method: short,
   url: z.string(),
-  /** Null for sound or pictures to play, which the follower may fetch for itself. */
-  answer: z.nullable(z.object({ status: z.int(), contentType: short, dataUrl: z.string() })),
+  status: z.int(),
+  contentType: short,
+  dataUrl: z.string(),
 })
 
 export const fromLeader = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hello'), seed: z.int(), redirected: z.boolean() }),
+  z.object({ type: z.literal('hello'), seed: z.int() }),
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('typing'), typing: z.boolean() }),
   z.object({ type: z.literal('touched') }),
-  z.object({ type: z.literal('submitted') }),
   z.object({ type: z.literal('unsafe') }),
   /** `digest` is null where the page cannot be compared, or need not be. */
   z.object({ type: z.literal('check'), media, digest: z.nullable(z.int()) }),
@@ -70,13 +70,26 @@ export const fromFollower = z.discriminatedUnion('type', [
   z.object({ type: z.literal('unsafe') }),
 ])
 
-export const fromReplica = z.object({ type: z.enum(['hello', 'painted']) })
+export const fromReplica = z.object({ type: z.enum(['hello', 'painted', 'stuck']) })
 
 const id = z.int()
 const size = z.number().check(z.gte(0), z.lte(16_384))
 
 /** `recipe` is the arguments of `Element.animate`, as JSON. */
 const animation = z.extend(playback, { id, recipe: z.string() })
+
+/** `type` is empty for a whole file. `after` is what the video was given before this segment. */
+const feedStep = z.discriminatedUnion('is', [
+  z.object({
+    is: z.literal('segment'),
+    type: short,
+    offset: z.number(),
+    length: z.number(),
+    after: z.enum(['nothing', 'part', 'whole']),
+  }),
+  z.object({ is: z.literal('bytes'), dataUrl: z.string() }),
+  z.object({ is: z.literal('end') }),
+])
 
 /** One step of a streamed document. Ids are those that rrweb gave the nodes. */
 export const streamPart = z.discriminatedUnion('kind', [
@@ -86,6 +99,7 @@ export const streamPart = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('scroll'), id, x: z.number(), y: z.number() }),
   z.object({ kind: z.literal('mark'), id, mark: z.enum(['hover', 'active', 'focus', 'target']) }),
   z.object({ kind: z.literal('file'), id, url: z.string(), playback }),
+  z.object({ kind: z.literal('feed'), id, step: feedStep }),
   /** `url` holds the picture's bytes, or is its address where the leader may not read them. */
   z.object({ kind: z.literal('picture'), id, url: z.string(), width: size, height: size }),
   z.object({ kind: z.literal('asset'), url: z.string(), dataUrl: z.string() }),
@@ -97,6 +111,7 @@ export const streamPart = z.discriminatedUnion('kind', [
 export type Media = z.infer<typeof media>
 export type FieldState = z.infer<typeof fieldState>
 export type Playback = z.infer<typeof playback>
+export type FeedStep = z.infer<typeof feedStep>
 export type FromLeader = z.infer<typeof fromLeader>
 export type FromFollower = z.infer<typeof fromFollower>
 export type FromReplica = z.infer<typeof fromReplica>
@@ -112,6 +127,8 @@ export interface LeaderSettings {
   recording: number
   /** Who looks at streamed canvases and video, which sets their size and rate. */
   audience: 'nobody' | 'preview' | 'output'
+  /** The output has a video that it cannot play itself. */
+  stuck: boolean
   /** What a live follower needs: nothing, the input, or the answers to requests as well. */
   replay: 'off' | 'input' | 'answers'
 }
@@ -126,7 +143,7 @@ export type ToLeader =
 
 export type ToFollower = Sent<'input' | 'scroll' | 'playback' | 'response' | 'check'>
 
-export type ToReplica = Sent<'stream'> | { type: 'shown'; shown: boolean }
+export type ToReplica = Sent<'stream'>
 
 export type Boot =
   | { role: 'leader' }

@@ -10,6 +10,9 @@ export function toDataUrl(blob: Blob): Promise<string> {
 }
 
 export function bytesOf(dataUrl: string): Uint8Array<ArrayBuffer> {
-  const bytes = atob(dataUrl.slice(dataUrl.lastIndexOf(',') + 1))
-  return Uint8Array.from(bytes, (byte) => byte.charCodeAt(0))
+  const text = atob(dataUrl.slice(dataUrl.lastIndexOf(',') + 1))
+  const bytes = new Uint8Array(text.length)
+  // `Uint8Array.from` is many times slower, and a video is megabytes a second.
+  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at)
+  return bytes
 }

@@ -6,7 +6,7 @@ const THUMBNAIL_SIDE = 24
 const RUN_LENGTH = 40
 const imagePrints = new WeakMap<Element, { source: string; print: string }>()
 
-function hash(text: string): number {
+export function hash(text: string): number {
   let sum = 0x811c9dc5
   for (let at = 0; at < text.length; at++) sum = Math.imul(sum ^ text.charCodeAt(at), 0x01000193)
   return sum

@@ -12,6 +12,10 @@ const CATCH_UP = 0.1
 
 export const PLAYBACK_EVENTS = ['play', 'playing', 'pause', 'seeking', 'ratechange', 'loadeddata']
 
+/** An iPhone has only the managed kind, and before iOS 17.1 neither. */
+export const Source: typeof MediaSource | undefined =
+  window.MediaSource ?? Reflect.get(window, 'ManagedMediaSource')
+
 const gpuCanvases = new WeakSet<object>()
 
 export function watchCanvases(): void {

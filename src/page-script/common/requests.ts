@@ -19,11 +19,7 @@ export function fetchCall([input, init]: Parameters<typeof fetch>): Call {
 
 export const reachesServer = ({ url }: Call): boolean => /^https?:/.test(url)
 
-/** The pieces of one film differ only in their numbers and their query. */
-export function routeOf({ method, url }: Call): string {
-  const { origin, pathname } = new URL(url)
-  return `${method} ${origin}${pathname.replace(/\d+/g, '')}`
-}
+export const onlyReads = ({ method }: Call): boolean => /^(GET|HEAD)$/.test(method)
 
 /** `waits` is true for a synchronous request. */
 export function wrapXhrSend(

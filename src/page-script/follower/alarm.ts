@@ -1,7 +1,18 @@
 // Tells every frame of the view that the presenter has acted in one, since it may ask the others
 // to make its requests.
+import { findAll } from '@/page-script/common/roots'
 
 const NOTE = 'webPresentation.acted'
+const RAISE = Symbol.for(NOTE)
+
+type Guarded = Window & { [RAISE]?: () => void }
+
+/** A page can call straight into a frame of its own origin, so that one is told at once. */
+function tell(other: Guarded | null, sameOrigin: boolean): void {
+  if (sameOrigin) other?.[RAISE]?.()
+  // Posted before the input is replayed, so it arrives before what the page posts in answer.
+  else other?.postMessage(NOTE, '*')
+}
 
 /** Gives the function that raises the alarm. `onAlarm` is called once, wherever it was raised. */
 export function shareAlarm(nested: boolean, onAlarm: () => void): () => void {
@@ -10,9 +21,10 @@ export function shareAlarm(nested: boolean, onAlarm: () => void): () => void {
     if (raised) return
     raised = true
     onAlarm()
-    // Posted before the input is replayed, so it arrives before what the page posts in answer.
-    if (nested) parent.postMessage(NOTE, '*')
-    for (let index = 0; window[index]; index++) window[index]!.postMessage(NOTE, '*')
+    if (nested) tell(parent, frameElement !== null)
+    for (const frame of findAll<HTMLIFrameElement>('iframe, frame, object')) {
+      tell(frame.contentWindow, frame.contentDocument !== null)
+    }
   }
   function hear(event: MessageEvent): void {
     if (event.data !== NOTE) return
@@ -20,5 +32,5 @@ export function shareAlarm(nested: boolean, onAlarm: () => void): () => void {
     raise()
   }
   addEventListener('message', hear, true)
-  return raise
+  return ((window as Guarded)[RAISE] = raise)
 }

@@ -1,11 +1,11 @@
 // Says whether this view shows what the leader's check describes.
 import type { Sent } from '@/lib/mirror/wire'
-import { digest } from '@/page-script/common/digest'
+import { isMoving, likeness } from '@/page-script/common/likeness'
 import { mediaOfDocument } from '@/page-script/common/media'
 import { clearTimeout, setTimeout } from '@/page-script/common/time'
 
 /** A page may answer an input a frame later here, and a player takes longer still to start. */
-const PATIENCE = { page: { tries: 3, gapMs: 10 }, media: { tries: 20, gapMs: 100 } }
+const PATIENCE = { page: { tries: 3, gapMs: 10 }, media: { tries: 10, gapMs: 50 } }
 
 export function compareChecks(tell: (same: boolean) => void): (check: Sent<'check'>) => void {
   let misses = 0
@@ -13,11 +13,9 @@ export function compareChecks(tell: (same: boolean) => void): (check: Sent<'chec
 
   return function compare(check) {
     clearTimeout(timer)
-    const plays = check.media === 'video' || check.media === 'webgl'
-    const same = plays
-      ? mediaOfDocument() === check.media
-      : check.digest !== null && check.digest === digest()
-    const { tries, gapMs } = PATIENCE[plays ? 'media' : 'page']
+    const media = mediaOfDocument()
+    const same = media === check.media && check.digest !== null && check.digest === likeness(media)
+    const { tries, gapMs } = PATIENCE[isMoving(check.media) ? 'media' : 'page']
     misses = same ? 0 : misses + 1
     if (same || misses >= tries) tell(same)
     else timer = setTimeout(() => compare(check), gapMs)

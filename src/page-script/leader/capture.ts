@@ -4,7 +4,6 @@ import { isField, readField } from '@/page-script/common/fields'
 import { pathOf, scrollerOf } from '@/page-script/common/paths'
 import { listen, targetOf } from '@/page-script/common/roots'
 import { clearTimeout, setTimeout } from '@/page-script/common/time'
-import { wrap } from '@/page-script/common/wrap'
 import { holdsSecret, isSecret } from './secrets'
 import type { Leader } from './types'
 
@@ -91,14 +90,4 @@ export function captureInput(leader: Leader, onInput: () => void): void {
   listen(['change', 'submit'], (event) => event.currentTarget instanceof ShadowRoot && hear(event))
   listen(['scroll'], (event) => sendScroll(event.target as Node))
   leader.on('replay', () => sendScroll(document))
-}
-
-/** Says when the browser is about to send a form, rather than the page's own script. */
-export function reportForms(leader: Leader): void {
-  const report = (): void => leader.send({ type: 'submitted' })
-  addEventListener('submit', (event) => event.defaultPrevented || report())
-  wrap(HTMLFormElement.prototype, 'submit', (submit) => {
-    report()
-    submit()
-  })
 }

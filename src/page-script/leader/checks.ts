@@ -1,5 +1,5 @@
 // Reports what the document is for, how its players stand, and a digest for the follower to match.
-import { digest } from '@/page-script/common/digest'
+import { likeness } from '@/page-script/common/likeness'
 import {
   mediaOfDocument,
   ownPlayers,
@@ -16,17 +16,15 @@ const HEARTBEAT_MS = 1000
 /** Gives the function that asks for a check after a change. */
 export function reportChecks(leader: Leader, ready: Promise<void>): () => void {
   const replaying = (): boolean => leader.settings.replay !== 'off'
-  let hadMedia = false
 
   function check(): void {
-    const media = mediaOfDocument()
     if (replaying() && holdsSecret()) leader.send({ type: 'unsafe' })
-    // The top document's digest covers its frames, so they speak only of their media.
-    const compared = replaying() && !leader.nested && (media === 'none' || media === 'idle')
-    if (compared || media !== 'none' || hadMedia) {
-      leader.send({ type: 'check', media, digest: compared ? digest() : null })
+    // The top document's check covers its frames.
+    if (leader.nested) return
+    const media = mediaOfDocument()
+    if (replaying() || media !== 'none') {
+      leader.send({ type: 'check', media, digest: replaying() ? likeness(media) : null })
     }
-    hadMedia = media !== 'none'
   }
   const checkSoon = paced(check)
 

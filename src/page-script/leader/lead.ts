@@ -5,7 +5,7 @@ import { newSeed, seedRandom } from '@/page-script/common/random'
 import { paintable } from '@/page-script/common/time'
 import { streamDocument } from '@/page-script/stream/stream'
 import { shareAnswers } from './answers'
-import { captureInput, reportForms } from './capture'
+import { captureInput } from './capture'
 import { reportChecks } from './checks'
 import { linkFrames } from './frames'
 import { actRemotely } from './remote'
@@ -17,7 +17,7 @@ export function lead(line: Line<FromLeader, ToLeader>): void {
   const listeners: [keyof LeaderSettings, () => void][] = []
   const leader: Leader = {
     nested: line.nested,
-    settings: { active: false, recording: 0, audience: 'nobody', replay: 'off' },
+    settings: { active: false, recording: 0, audience: 'nobody', stuck: false, replay: 'off' },
     touched: false,
     acting: false,
     send: line.send,
@@ -46,10 +46,8 @@ export function lead(line: Line<FromLeader, ToLeader>): void {
   line.onReceive((message) =>
     message.type === 'settings' ? apply(message.settings) : act(message),
   )
-  const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[]
-  const hello = { type: 'hello', seed, redirected: !!load?.redirectCount } as const
+  const hello = { type: 'hello', seed } as const
   line.send(hello)
-  reportForms(leader)
   void ready.then(() => line.send({ type: 'ready' }))
   // A phone may bring a document back from its history cache, script and all.
   addEventListener('pageshow', ({ persisted }) => {

@@ -95,6 +95,8 @@ export class Copy {
         return scrollNode(node, part)
       case 'picture':
         return this.pictures.show(node as Element, part)
+      case 'feed':
+        return this.pictures.feed(node as HTMLVideoElement, part)
       case 'file':
         return this.pictures.play(node as HTMLVideoElement, part)
     }

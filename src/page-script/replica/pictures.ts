@@ -1,12 +1,13 @@
 // Fills a copy's images, canvases and videos with what the leader sends for them.
 import type { Part } from '@/lib/mirror/wire'
 import { writePlayback } from '@/page-script/common/media'
+import { playFeed } from '@/page-script/feed/play'
 
 export interface Viewing {
   /** The preview, which makes no request. */
   offline: boolean
-  /** False while a live view covers this one. */
-  shown: boolean
+  /** Hears of a video that this view cannot play itself, such as one behind a sign-in. */
+  onStuck(): void
 }
 
 /** Keeps an image's place until its bytes come. */
@@ -18,7 +19,7 @@ function spacer({ width, height }: Part<'picture'>): string {
 export class Pictures {
   readonly loading = new Set<Promise<void>>()
   private readonly newest = new WeakMap<Element, Part<'picture'>>()
-  private readonly files = new Map<HTMLVideoElement, Part<'file'>>()
+  private readonly files = new WeakMap<HTMLVideoElement, Part<'file'>>()
 
   constructor(
     private readonly viewing: Viewing,
@@ -43,26 +44,29 @@ export class Pictures {
   /** The output plays a video file itself, at the file's own rate, and in silence. */
   play(video: HTMLVideoElement, file: Part<'file'>): void {
     if (this.viewing.offline || video.localName !== 'video') return
-    if (file.url !== (this.files.get(video)?.url ?? '')) {
+    if (file.url && file.url !== this.files.get(video)?.url) {
       Object.assign(video, { src: file.url, muted: true, playsInline: true })
+    } else if (!file.url && /^https?:/.test(video.src)) {
+      video.removeAttribute('src')
+      video.load()
     }
     this.files.set(video, file)
-    if (!this.playsItself(video)) return
-    // Under a live view it only stands ready, so that the phone decodes one copy less.
-    if (this.viewing.shown || file.playback.paused) writePlayback(video, file.playback)
-    else video.pause()
+    video.onerror = this.viewing.onStuck
+    // Also under a live view, which may go at any moment.
+    if (this.playsItself(video)) writePlayback(video, file.playback)
   }
 
-  /** Follows a change between live and stream. */
-  resume(): void {
-    for (const [video, file] of this.files) {
-      if (video.isConnected) this.play(video, file)
-      else this.files.delete(video)
-    }
+  /** A feed that cannot be played leaves the video to its pictures. */
+  feed(video: HTMLVideoElement, { step }: Part<'feed'>): void {
+    if (this.viewing.offline || video.localName !== 'video') return
+    playFeed(video, step).then(
+      () => this.files.get(video)?.playback.paused && this.play(video, this.files.get(video)!),
+      () => (video.src = ''),
+    )
   }
 
   private playsItself(video: HTMLVideoElement): boolean {
-    return !!this.files.get(video)?.url && !video.error
+    return !!video.getAttribute('src') && !video.error
   }
 
   private draw(element: Element, image: HTMLImageElement, picture: Part<'picture'>): void {

@@ -20,7 +20,7 @@ const SPARE_AFTER_MS = 150
 
 /** The frames that hold the copies inherit this, so nothing in a stream can run or navigate. */
 function policy(offline: boolean): string {
-  const sources = offline ? 'data:' : 'data: http: https:'
+  const sources = offline ? 'data:' : 'data: blob: http: https:'
   return [
     "default-src 'none'; base-uri 'none'; form-action 'none'",
     `style-src 'unsafe-inline' ${sources}`,
@@ -32,7 +32,7 @@ export function showStream(
   line: Line<FromReplica, ToReplica>,
   { offline }: Extract<Boot, { role: 'replica' }>,
 ): void {
-  const viewing: Viewing = { offline, shown: true }
+  const viewing: Viewing = { offline, onStuck: () => line.send({ type: 'stuck' }) }
   /** The newest copy for each slot. A frame's slot is its parent's, a slash and its own id. */
   const copies = new Map<string, Copy>()
   let spare: Copy | undefined
@@ -62,10 +62,6 @@ export function showStream(
 
   addPolicy(policy(offline))
   function hear(message: ToReplica): void {
-    if (message.type === 'shown') {
-      viewing.shown = message.shown
-      return copies.forEach((copy) => copy.pictures.resume())
-    }
     const part = decode(streamPart, message.part)
     // A part that cannot be drawn is the page's doing, and spoils only its own picture.
     if (part) draw(message.slot, part).catch((error) => console.warn(error))

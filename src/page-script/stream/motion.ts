@@ -4,6 +4,7 @@ import { isFile, PLAYBACK_EVENTS, readPlayback } from '@/page-script/common/medi
 import { findAll, isOnScreen } from '@/page-script/common/roots'
 import { clearTimeout, now, setTimeout } from '@/page-script/common/time'
 import { wrap } from '@/page-script/common/wrap'
+import { isSent } from '@/page-script/feed/send'
 import type { Leader } from '@/page-script/leader/types'
 import { pictureOf } from './bytes'
 import type { Recording } from './recording'
@@ -55,9 +56,9 @@ export function streamMotion(recording: Recording, leader: Leader): () => Promis
 
   async function sendPicture(source: HTMLCanvasElement | HTMLVideoElement): Promise<void> {
     const isVideo = 'currentTime' in source
-    // The output plays a file by itself, so these pictures are for the preview or for when it cannot.
-    const spare = isVideo && isFile(source) && !source.paused
-    const { audience } = leader.settings
+    const { audience, stuck } = leader.settings
+    // The output plays such a video by itself, so its pictures are only for the preview.
+    const spare = isVideo && !stuck && (isFile(source) || isSent(source)) && !source.paused
     const { gapMs, maxSide } = RATES[spare && audience === 'output' ? 'preview' : audience]
     const version = spare ? `at ${Math.floor(now() / gapMs)}` : versionOf(source)
     if (version === null || !isOnScreen(source)) return

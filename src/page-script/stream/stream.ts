@@ -5,6 +5,7 @@ import type { StreamPart } from '@/lib/mirror/wire'
 import { stringify } from '@/page-script/common/line'
 import { addRoot, listen, type Root } from '@/page-script/common/roots'
 import { atMost } from '@/page-script/common/time'
+import { streamFeeds } from '@/page-script/feed/send'
 import type { Frames } from '@/page-script/leader/frames'
 import { holdsSecret, publicValue, secretFilter } from '@/page-script/leader/secrets'
 import type { Leader } from '@/page-script/leader/types'
@@ -44,7 +45,14 @@ export function streamDocument(
   const recording = new Recording((part: StreamPart) =>
     leader.send({ type: 'stream', slot: slot!, part: stringify(part) }),
   )
-  const streams = [streamStates, streamImages, streamMotion, streamAnimations, streamAssets]
+  const streams = [
+    streamStates,
+    streamImages,
+    streamFeeds,
+    streamMotion,
+    streamAnimations,
+    streamAssets,
+  ]
   const sweeps = streams.map((stream) => stream(recording, leader))
   /** A frame of the parent's own origin is never given one, since the parent records it. */
   let slot = leader.nested ? null : ''

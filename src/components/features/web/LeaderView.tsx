@@ -21,7 +21,7 @@ export function LeaderView({ pageId, viewport, scale, url, scroll, active }: Pro
   const { relay } = current
   const { attempt, retryAt } = usePage(pageId)
   const { surface, post, onMessage } = useBridge(
-    (text, frame) => relay.hearLeader(text, frame, Date.now()),
+    (text, frame) => relay.hearLeader(text, frame),
     () => relay.resend(),
   )
 

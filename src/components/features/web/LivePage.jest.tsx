@@ -43,7 +43,7 @@ function received(role) {
 async function loadedShow() {
   const screen = await render(<Show plugged />)
   await reportIn('replica', { type: 'hello' })
-  await reportIn('leader', { type: 'hello', seed: 7, redirected: false }, { type: 'ready' })
+  await reportIn('leader', { type: 'hello', seed: 7 }, { type: 'ready' })
   await navigate(viewFor('leader'), ADDRESS, false)
   await say('replica', { type: 'painted' })
   return screen

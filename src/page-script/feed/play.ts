@@ -1,0 +1,64 @@
+// Gives a replica's video the bytes that the leader's was fed.
+import type { FeedStep } from '@/lib/mirror/wire'
+import { bytesOf } from '@/page-script/common/data-urls'
+import { Source } from '@/page-script/common/media'
+import { nextEvent } from '@/page-script/common/time'
+
+type Opening = Extract<FeedStep, { is: 'segment' }>
+type Player = (step: FeedStep) => void | Promise<void>
+
+function playFile(video: HTMLVideoElement): Player {
+  const parts: Blob[] = []
+  return (step) => {
+    if (step.is === 'bytes') parts.push(new Blob([bytesOf(step.dataUrl)]))
+    if (step.is === 'end') load(video, new Blob(parts))
+  }
+}
+
+/** The address is made by the copy's own window, so it is freed with the copy. */
+function load(video: HTMLVideoElement, given: Blob | MediaSource): void {
+  const { URL } = video.ownerDocument.defaultView!
+  URL.revokeObjectURL(video.src)
+  // A managed source opens only in a player that cannot be cast.
+  const manners = { muted: true, playsInline: true, disableRemotePlayback: true, preload: 'auto' }
+  Object.assign(video, manners, { src: URL.createObjectURL(given) })
+}
+
+function playSegments(video: HTMLVideoElement): Player {
+  const source = new Source!()
+  const opened = nextEvent(source, 'sourceopen')
+  let buffer: SourceBuffer
+  let bufferType = ''
+  load(video, source)
+
+  async function begin({ type, offset, length, after }: Opening): Promise<void> {
+    await opened
+    buffer ??= source.addSourceBuffer((bufferType = type))
+    const moves = offset !== buffer.timestampOffset
+    // Setting the mode opens a source that has ended, which `abort` needs.
+    if (source.readyState === 'ended') buffer.mode = 'segments'
+    if (after === 'part' || moves) buffer.abort()
+    if (type !== bufferType) buffer.changeType((bufferType = type))
+    if (moves) buffer.timestampOffset = offset
+    if (length > (source.duration || 0)) source.duration = length
+  }
+
+  return async (step) => {
+    if (step.is === 'segment') return begin(step)
+    if (step.is === 'end') return source.endOfStream()
+    buffer.appendBuffer(bytesOf(step.dataUrl))
+    await nextEvent(buffer, 'updateend')
+  }
+}
+
+const players = new WeakMap<HTMLVideoElement, { play: Player; done: Promise<void> }>()
+
+/** Steps are taken in turn. After one that fails, the rest of that feed fails too. */
+export function playFeed(video: HTMLVideoElement, step: FeedStep): Promise<void> {
+  if (step.is === 'segment' && step.after === 'nothing') {
+    const play = step.type ? playSegments(video) : playFile(video)
+    players.set(video, { play, done: Promise.resolve() })
+  }
+  const player = players.get(video)!
+  return (player.done = player.done.then(() => player.play(step)))
+}
