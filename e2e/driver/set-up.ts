@@ -8,6 +8,10 @@ const PROBES: Record<string, [string, ...string[]]> = {
   ffmpeg: ['ffmpeg', '-version'],
   'poppler-utils': ['pdftotext', '-listenc'],
   'fonts-noto-cjk': ['fc-list', ':lang=ja'],
+  ...(process.platform === 'linux' && {
+    'webkit2gtk-driver': ['which', 'WebKitWebDriver'],
+    xvfb: ['which', 'Xvfb'],
+  }),
 }
 
 function missingPackages(): string[] {

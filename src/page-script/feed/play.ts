@@ -15,13 +15,19 @@ function playFile(video: HTMLVideoElement): Player {
   }
 }
 
-/** The address is made by the copy's own window, so it is freed with the copy. */
 function load(video: HTMLVideoElement, given: Blob | MediaSource): void {
+  // An address that the copy's own window makes is freed with the copy.
   const { URL } = video.ownerDocument.defaultView!
   URL.revokeObjectURL(video.src)
   // A managed source opens only in a player that cannot be cast.
   const manners = { muted: true, playsInline: true, disableRemotePlayback: true, preload: 'auto' }
-  Object.assign(video, manners, { src: URL.createObjectURL(given) })
+  Object.assign(video, manners)
+  // WebKit opens no source by address in a replica, which has no origin. Chromium takes no object.
+  try {
+    video.srcObject = given
+  } catch {
+    video.src = URL.createObjectURL(given)
+  }
 }
 
 function playSegments(video: HTMLVideoElement): Player {

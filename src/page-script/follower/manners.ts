@@ -1,5 +1,6 @@
 // Keeps the follower silent and on its page, and lets it take replayed pointers for real ones.
-import { listen, targetOf } from '@/page-script/common/roots'
+import { isWebAddress, withoutFragment } from '@/lib/web/address'
+import { listen } from '@/page-script/common/roots'
 import { wrap } from '@/page-script/common/wrap'
 
 /** The leader is the view that is heard. */
@@ -31,14 +32,19 @@ export function stayPut(refused: () => void): void {
     event.preventDefault()
     refused()
   }
-  // WebKit has no such event before Safari 26.2. There the view itself refuses to leave.
   window.navigation?.addEventListener('navigate', (event) => {
     if (!event.destination.sameDocument) stop(event)
   })
-  addEventListener('click', (event) => {
-    const link = targetOf(event).closest?.<HTMLAnchorElement>('a[href]')
-    if (link && !event.defaultPrevented && (link.ping || link.hasAttribute('download'))) stop(event)
-  })
+  // WebKit has no such event before Safari 26.2. There only the view itself stops a script's move.
+  function stopLink(event: Event): void {
+    const link = event.composedPath().find((node) => node instanceof HTMLAnchorElement)
+    if (!link || event.defaultPrevented) return
+    const leaves =
+      isWebAddress(link.href) && !link.href.startsWith(`${withoutFragment(location.href)}#`)
+    if (leaves || link.ping || link.hasAttribute('download')) stop(event)
+  }
+  // Added during each click, so that it comes after the page's own router.
+  addEventListener('click', () => addEventListener('click', stopLink, { once: true }), true)
   for (const name of ['back', 'forward', 'go'] as const) {
     for (const owner of [History.prototype, history]) wrap(owner, name, refused)
   }

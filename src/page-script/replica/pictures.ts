@@ -45,7 +45,7 @@ export class Pictures {
   play(video: HTMLVideoElement, file: Part<'file'>): void {
     if (this.viewing.offline || video.localName !== 'video') return
     if (file.url && file.url !== this.files.get(video)?.url) {
-      Object.assign(video, { src: file.url, muted: true, playsInline: true })
+      Object.assign(video, { srcObject: null, src: file.url, muted: true, playsInline: true })
     } else if (!file.url && /^https?:/.test(video.src)) {
       video.removeAttribute('src')
       video.load()
@@ -61,12 +61,12 @@ export class Pictures {
     if (this.viewing.offline || video.localName !== 'video') return
     playFeed(video, step).then(
       () => this.files.get(video)?.playback.paused && this.play(video, this.files.get(video)!),
-      () => (video.src = ''),
+      () => Object.assign(video, { srcObject: null, src: '' }),
     )
   }
 
   private playsItself(video: HTMLVideoElement): boolean {
-    return !!video.getAttribute('src') && !video.error
+    return !!(video.srcObject ?? video.getAttribute('src')) && !video.error
   }
 
   private draw(element: Element, image: HTMLImageElement, picture: Part<'picture'>): void {
