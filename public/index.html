@@ -32,6 +32,12 @@
       #slide-list [id^='grip-'] {
         touch-action: none;
       }
+      /* A page inherits this from the gestures around it, and any other value slows its paints. */
+      @media not (any-pointer: coarse) {
+        #root :has(iframe) {
+          touch-action: auto !important;
+        }
+      }
       /* Notes grow with their text, as they do on a phone. */
       #root textarea {
         field-sizing: content;

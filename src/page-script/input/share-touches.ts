@@ -86,12 +86,13 @@ export function shareTouches(wants: () => Wants, send: (copy: FramePointer) => v
 
   return {
     listen(signal) {
-      const options = { capture: true, passive: false, signal }
-      for (const type of Object.keys(TOUCH_TYPES)) {
-        addEventListener(type as keyof typeof TOUCH_TYPES, onTouch, options)
+      // For a listener that may stop a scroll, Chromium maps out every box of the page at each paint.
+      const options = (passive: boolean) => ({ capture: true, passive, signal })
+      for (const type of Object.keys(TOUCH_TYPES) as (keyof typeof TOUCH_TYPES)[]) {
+        addEventListener(type, onTouch, options(navigator.maxTouchPoints === 0))
       }
       for (const type of [...MOUSE_COPIED, ...MOUSE_EFFECTS, ...BROWSER_GESTURES]) {
-        addEventListener(type, onMouse, options)
+        addEventListener(type, onMouse, options(type === 'wheel' && !wants().mouse))
       }
     },
     takeOver() {
