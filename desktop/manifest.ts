@@ -24,6 +24,8 @@ export const BROWSER_FLAGS = [
   `--allowlisted-extension-id=${EXTENSION_ID}`,
   // Snapshots are taken through the debugger API, whose banner would show on the output too.
   '--silent-debugger-extension-api',
+  // Otherwise the output's view of a page shares the thread of the presenter's, and slows it.
+  '--enable-features=DisableProcessReuse',
 ]
 
 /** These scripts return at once in a document that is not in one of the app's views. */

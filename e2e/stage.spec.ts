@@ -253,7 +253,7 @@ test.describe('on a laptop with a projector', () => {
     await present(phone)
     await openTools(phone)
     const [output] = await Promise.all([
-      phone.waitForEvent('popup'),
+      phone.context().waitForEvent('page'),
       button(phone, 'Open output window').click(),
     ])
     await expectMode(phone, 'dual')

@@ -10,6 +10,9 @@ import { APP_URL, BROWSER_FLAGS } from '../../desktop/manifest'
 export const PHONE = { width: 390, height: 844 }
 export const LOOPBACK_ONLY =
   '--host-resolver-rules=MAP localhost 127.0.0.1, MAP *.localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'
+/** Only the last list of features counts, so the app's has to repeat Playwright's. */
+const PLAYWRIGHT_FEATURES =
+  '--enable-features=CDPScreenshotNewSurface,SkipListAccountsWithoutGaiaCookies,'
 
 export interface LaunchOptions {
   viewport?: { width: number; height: number }
@@ -43,7 +46,7 @@ export async function launchApp({
     hasTouch: touch,
     ignoreDefaultArgs: ['--disable-extensions'],
     args: [
-      ...BROWSER_FLAGS,
+      ...BROWSER_FLAGS.map((flag) => flag.replace(/^--enable-features=/, PLAYWRIGHT_FEATURES)),
       '--disable-quic',
       '--disable-sync',
       LOOPBACK_ONLY,

@@ -11,7 +11,7 @@ export type Rgb = [red: number, green: number, blue: number]
 export async function plugDisplay(phone: Page, size = FULL_HD): Promise<Page> {
   await openTools(phone)
   const [output] = await Promise.all([
-    phone.waitForEvent('popup'),
+    phone.context().waitForEvent('page'),
     phone.getByRole('button', { name: 'Open output window' }).press('Enter'),
   ])
   await output.setViewportSize(size)

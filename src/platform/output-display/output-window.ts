@@ -1,5 +1,6 @@
 // Opens the desktop's output window and makes it fit to draw the app's views in.
 const OPEN_POLL_MS = 20
+const SIZE = { width: 960, height: 540 }
 
 /** A display that is not the one with the app's window on it. */
 async function otherScreen(): Promise<chrome.system.display.Bounds | undefined> {
@@ -12,13 +13,19 @@ async function otherScreen(): Promise<chrome.system.display.Bounds | undefined> 
   )
 }
 
-/** A window that is closed before it has loaded sends no event, so this asks. */
-async function hasLoaded(output: Window): Promise<boolean> {
-  while (!output.closed) {
-    if (output.location.href !== 'about:blank' && output.document.readyState === 'complete') break
+/**
+ * The window has no opener, so the browser runs the pages in it apart from the presenter's. One that
+ * is closed before it has loaded sends no event, so this asks.
+ */
+async function openApart(): Promise<Window | null> {
+  const opened = await chrome.windows.create({ url: '/output.html', type: 'popup', ...SIZE })
+  const windowId = opened?.id
+  while ((await chrome.windows.getAll()).some(({ id }) => id === windowId)) {
+    const [output] = chrome.extension.getViews({ windowId })
+    if (output?.document.readyState === 'complete') return output
     await new Promise((resolve) => setTimeout(resolve, OPEN_POLL_MS))
   }
-  return !output.closed
+  return null
 }
 
 /** Most of the app's rules are inserted by script, so its style tags have no text to clone. */
@@ -47,9 +54,8 @@ async function fillScreen(output: Window, screen: chrome.system.display.Bounds):
 /** Null when the window was closed before it was ready. */
 export async function openOutputWindow(): Promise<Window | null> {
   const screen = await otherScreen()
-  const output = window.open('/output.html', '_blank', 'popup,width=960,height=540')
-  if (!output) throw new Error('The browser blocked it.')
-  if (!(await hasLoaded(output))) return null
+  const output = await openApart()
+  if (!output) return null
   copyStyles(output)
   forwardKeys(output)
   output.addEventListener('contextmenu', (event) => event.preventDefault())
