@@ -46,8 +46,12 @@ export function pageStatus(pageId: string, pages = usePages.getState()): PageSta
   return pages[pageId] ?? UNLOADED
 }
 
-export function usePage(pageId: string): PageStatus {
-  return usePages((pages) => pageStatus(pageId, pages))
+/** One field at a time, since a render holds up the mirror's messages on the app's thread. */
+export function usePage<Name extends keyof PageStatus>(
+  pageId: string,
+  name: Name,
+): PageStatus[Name] {
+  return usePages((pages) => pageStatus(pageId, pages)[name])
 }
 
 export class Page {
@@ -127,7 +131,14 @@ export class Page {
     const known = pageStatus(this.id).live
     // Views are drawn from what a load began with, so its later verdicts need no render.
     const live = known?.load === decision.live?.load ? known : decision.live
-    this.set({ leaderReady, typing, seed, shown, live, followerReady: shown !== null })
+    this.set({
+      leaderReady,
+      typing,
+      seed: live ? seed : 0,
+      shown,
+      live,
+      followerReady: shown !== null,
+    })
   }
 
   private set(change: Partial<PageStatus>): void {

@@ -15,7 +15,7 @@ import { radius, size, space, usePalette } from '@/tokens/theme'
 
 export function FailureCard({ show }: { show: Show }): ReactElement {
   const palette = usePalette()
-  const { failure } = usePage(currentId(show))
+  const failure = usePage(currentId(show), 'failure')
   const { error } = usePicture(slidePicture(currentSlide(show)), 'full')
   return (
     <View style={[styles.card, { backgroundColor: palette.panel }]}>

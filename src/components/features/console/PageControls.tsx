@@ -6,18 +6,25 @@ import { page, usePage } from '@/stores/pages'
 import { dispatch } from '@/stores/show'
 import { ToolButton } from './ToolButton'
 
+function BackButton({ pageId, linked }: { pageId: string; linked: boolean }): ReactElement {
+  const canGoBack = usePage(pageId, 'canGoBack')
+  return (
+    <ToolButton
+      tile
+      label="Back"
+      icon="arrow-left"
+      disabled={!canGoBack && !linked}
+      onPress={() => dispatch({ action: 'back' })}
+    />
+  )
+}
+
 export function PageControls({ show, pageId }: { show: Show; pageId: string }): ReactElement {
-  const { canGoBack } = usePage(pageId)
-  const { panel, keysToPage } = useConsole()
+  const panel = useConsole((state) => state.panel)
+  const keysToPage = useConsole((state) => state.keysToPage)
   return (
     <>
-      <ToolButton
-        tile
-        label="Back"
-        icon="arrow-left"
-        disabled={!canGoBack && !show.link}
-        onPress={() => dispatch({ action: 'back' })}
-      />
+      <BackButton pageId={pageId} linked={!!show.link} />
       <ToolButton tile label="Reload" icon="rotate-cw" onPress={() => page(pageId).reload()} />
       <ToolButton tile label="Reset" icon="home" onPress={() => dispatch({ action: 'reset' })} />
       <ToolButton

@@ -29,7 +29,7 @@ export function useSlideProblem(slide: Slide): { pageId: string; problem: ReactN
     attempt,
     offline,
   ])
-  const { failure } = usePage(pageId)
+  const failure = usePage(pageId, 'failure')
   const pageProblem = failure && (offline ? OFFLINE_MESSAGE : describePageFailure(failure))
   const words = missing ? MISSING : pageProblem
   return {

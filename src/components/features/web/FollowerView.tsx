@@ -12,7 +12,9 @@ import { useBridge } from './useBridge'
 
 export function FollowerView(props: PageViewProps): ReactElement {
   const { relay } = page(props.pageId)
-  const { live, shown, seed } = usePage(props.pageId)
+  const live = usePage(props.pageId, 'live')
+  const shown = usePage(props.pageId, 'shown')
+  const seed = usePage(props.pageId, 'seed')
 
   useLayoutEffect(() => {
     relay.happen({ type: 'plugged', plugged: true })

@@ -19,7 +19,8 @@ interface Props extends PageViewProps {
 export function LeaderView({ pageId, viewport, scale, url, scroll, active }: Props): ReactElement {
   const current = page(pageId)
   const { relay } = current
-  const { attempt, retryAt } = usePage(pageId)
+  const attempt = usePage(pageId, 'attempt')
+  const retryAt = usePage(pageId, 'retryAt')
   const { surface, post, onMessage } = useBridge(
     (text, frame) => relay.hearLeader(text, frame),
     () => relay.resend(),
