@@ -113,6 +113,8 @@ export class Relay {
       case 'unsafe':
         return this.happen(message)
       case 'stream':
+        // A document streams until it is told not to.
+        if (!this.state.leaderReady) return
         // An inner frame may draw in a slot, never in place of the page.
         if (frame === '' || message.slot !== '') for (const post of this.replicas.keys()) post(text)
         return
@@ -131,6 +133,7 @@ export class Relay {
 
   private open(seed: number): void {
     this.documents += 1
+    this.recording = 1
     this.stuck = false
     this.sentSettings = ''
     const decision = decide(this.state.decision, { type: 'opened' })

@@ -58,7 +58,7 @@ export const fromLeader = z.discriminatedUnion('type', [
   z.object({ type: z.literal('check'), media, digest: z.nullable(z.int()) }),
   z.object({ type: z.literal('scroll'), path, x: z.number(), y: z.number(), prompted }),
   z.object({ type: z.literal('playback'), index: z.int(), playback, prompted }),
-  /** `part` is a `StreamPart` as JSON. Only the replica reads it, so the app never parses a page. */
+  /** Each line of `part` is a `StreamPart` as JSON. The app passes it on, and never parses a page. */
   z.object({ type: z.literal('stream'), slot: short, part: z.string() }),
   input,
   response,
@@ -123,7 +123,7 @@ export type Part<Kind extends StreamPart['kind']> = Extract<StreamPart, { kind: 
 export interface LeaderSettings {
   /** False keeps the page silent. */
   active: boolean
-  /** 0 is off. Each new number asks for the whole document again. */
+  /** 0 is off, and a document starts at 1. Each new number asks for the whole document again. */
   recording: number
   /** Who looks at streamed canvases and video, which sets their size and rate. */
   audience: 'nobody' | 'preview' | 'output'

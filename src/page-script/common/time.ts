@@ -1,13 +1,17 @@
 // Timers for work that must not slow the page. No animation frames: a hidden view gets none.
 
 /** Taken before the page can replace them, as frameworks do to hear of every timer. */
-export const { setTimeout, setInterval, clearTimeout, clearInterval } = window
+export const { setTimeout, setInterval, clearTimeout, clearInterval, queueMicrotask } = window
 export const now = performance.now.bind(performance)
 
 const STYLE_WAIT_MS = 3000
 /** Work rests this many times as long as it ran, so it takes at most a tenth of the time. */
 const REST_FACTOR = 9
 const MAX_REST_MS = 1000
+
+/** When work that began then, and has just ended, may run again. */
+export const restAfter = (began: number): number =>
+  now() + Math.min(MAX_REST_MS, (now() - began) * REST_FACTOR)
 
 /** Gives a function that asks for `work` to run soon. Requests made meanwhile count as one. */
 export function paced(work: () => void): () => void {
@@ -17,7 +21,7 @@ export function paced(work: () => void): () => void {
     waiting = false
     const began = now()
     work()
-    restUntil = now() + Math.min(MAX_REST_MS, (now() - began) * REST_FACTOR)
+    restUntil = restAfter(began)
   }
   return () => {
     if (!waiting) setTimeout(run, restUntil - now())

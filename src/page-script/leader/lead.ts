@@ -15,9 +15,11 @@ import type { Leader } from './types'
 
 export function lead(line: Line<FromLeader, ToLeader>): void {
   const listeners: [keyof LeaderSettings, () => void][] = []
+  let onBriefed: () => void
   const leader: Leader = {
     nested: line.nested,
-    settings: { active: false, recording: 0, audience: 'nobody', stuck: false, replay: 'off' },
+    settings: { active: false, recording: 1, audience: 'nobody', stuck: false, replay: 'off' },
+    briefed: new Promise((resolve) => (onBriefed = resolve)),
     touched: false,
     acting: false,
     send: line.send,
@@ -26,6 +28,7 @@ export function lead(line: Line<FromLeader, ToLeader>): void {
   function apply(settings: LeaderSettings): void {
     const before = leader.settings
     leader.settings = settings
+    onBriefed()
     frames.tellChildren()
     for (const [name, listener] of listeners) if (before[name] !== settings[name]) listener()
   }

@@ -4,6 +4,8 @@ import type { FromLeader, LeaderSettings } from '@/lib/mirror/wire'
 export interface Leader {
   nested: boolean
   settings: LeaderSettings
+  /** Resolves once the app has sent the settings. A fast page can be ready before that. */
+  briefed: Promise<void>
   /** The presenter has acted in this document. */
   touched: boolean
   /** True while the app acts for the presenter, whose events the browser does not mark as trusted. */

@@ -36,6 +36,7 @@ export class Copy {
   private readonly animations = new Animations((id) => this.node(id))
   private readonly scrolls = new Map<number, Point>()
   private previous: Copy | undefined
+  private complete = false
   private retired = false
 
   constructor(holder: HTMLElement, viewing: Viewing) {
@@ -102,8 +103,10 @@ export class Copy {
     }
   }
 
-  /** False if a newer copy came first. */
+  /** False if a newer copy came first, or this one was complete already. */
   async reveal(): Promise<boolean> {
+    if (this.complete) return false
+    this.complete = true
     const { fonts } = this.document
     const loading = [...loadingStyles(this.document), ...this.pictures.loading]
     await atMost(WHOLE_WITHIN_MS, fonts.status === 'loading' ? [...loading, fonts.ready] : loading)

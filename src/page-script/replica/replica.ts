@@ -11,10 +11,9 @@ import {
 import type { Line } from '@/page-script/common/line'
 import { addPolicy } from '@/page-script/common/policy'
 import { Copy } from './copy'
+import { givingWay } from './give-way'
 import type { Viewing } from './pictures'
 
-/** The replicas may share a thread, and the audience's is to have it first. */
-const PREVIEW_DELAY_MS = 80
 /** A frame takes longer to make than a small page does to draw, so the next is made in a lull. */
 const SPARE_AFTER_MS = 150
 
@@ -35,7 +34,7 @@ export function showStream(
   const viewing: Viewing = { offline, onStuck: () => line.send({ type: 'stuck' }) }
   /** The newest copy for each slot. A frame's slot is its parent's, a slash and its own id. */
   const copies = new Map<string, Copy>()
-  let spare: Copy | undefined
+  const spares = new WeakMap<HTMLElement, Copy>()
 
   function holderOf(slot: string): HTMLElement | null | undefined {
     if (slot === '') return document.body
@@ -44,30 +43,39 @@ export function showStream(
     return (frame as HTMLIFrameElement | null)?.contentDocument?.body
   }
 
+  function makeSpare(slot: string): void {
+    const holder = holderOf(slot)
+    if (holder && !offline && !spares.has(holder)) spares.set(holder, new Copy(holder, viewing))
+  }
+
   async function draw(slot: string, part: StreamPart): Promise<void> {
     if (part.kind === 'dom' && part.event.type === EventType.FullSnapshot) {
       const holder = holderOf(slot)
       if (!holder) return
-      const next = (slot === '' && spare) || new Copy(holder, viewing)
-      if (next === spare) spare = undefined
-      copies.set(slot, next.succeed(copies.get(slot)))
+      const spare = spares.get(holder)
+      spares.delete(holder)
+      copies.set(slot, (spare ?? new Copy(holder, viewing)).succeed(copies.get(slot)))
       for (const [other, copy] of copies) if (!copy.isInPlace()) copies.delete(other)
+    }
+    // Of a page's frames, only one that the presenter uses is likely to go on to another document.
+    if (part.kind === 'mark' && part.mark === 'active' && part.id > 0) {
+      setTimeout(makeSpare, SPARE_AFTER_MS, slot)
     }
     const copy = copies.get(slot)
     if (part.kind !== 'complete') return copy?.apply(part)
     if (!(await copy?.reveal()) || slot !== '') return
     line.send({ type: 'painted' })
-    if (!offline) setTimeout(() => (spare ??= new Copy(document.body, viewing)), SPARE_AFTER_MS)
+    setTimeout(makeSpare, SPARE_AFTER_MS, slot)
   }
 
   addPolicy(policy(offline))
   function hear(message: ToReplica): void {
-    const part = decode(streamPart, message.part)
-    // A part that cannot be drawn is the page's doing, and spoils only its own picture.
-    if (part) draw(message.slot, part).catch((error) => console.warn(error))
+    for (const text of message.part.split('\n')) {
+      const part = decode(streamPart, text)
+      // A part that cannot be drawn is the page's doing, and spoils only its own picture.
+      if (part) draw(message.slot, part).catch((error) => console.warn(error))
+    }
   }
-  line.onReceive((message) =>
-    offline ? setTimeout(hear, PREVIEW_DELAY_MS, message) : hear(message),
-  )
+  line.onReceive(offline ? givingWay(hear) : hear)
   line.send({ type: 'hello' })
 }

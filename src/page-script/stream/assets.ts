@@ -3,17 +3,18 @@
 import { findAll } from '@/page-script/common/roots'
 import type { Leader } from '@/page-script/leader/types'
 import { cachedFile } from './bytes'
-import type { Recording } from './recording'
+import type { Recording, Sweep } from './recording'
 
 const MAX_ASSETS = 300
 const FONT = /\.(woff2?|[ot]tf)([?#]|$)/i
 const STYLE_SHEET = /\.css([?#]|$)/i
 
-export function streamAssets(recording: Recording, leader: Leader): () => Promise<unknown> {
+export function streamAssets(recording: Recording, leader: Leader): Sweep {
   /** True for those that the output could not load for itself. */
   const urls = new Map<string, boolean>()
 
   async function send([url, needed]: [string, boolean]): Promise<void> {
+    await leader.briefed
     // Only for the output is a file that was not cached worth asking for again.
     const insists = needed && leader.settings.audience === 'output'
     const cache = insists ? 'force-cache' : 'only-if-cached'
@@ -30,11 +31,11 @@ export function streamAssets(recording: Recording, leader: Leader): () => Promis
     if (urls.size < MAX_ASSETS) urls.set(file, needed || !!urls.get(file))
   }
 
-  function sweep(): Promise<unknown> {
+  function sweep(): Promise<void>[] {
     for (const { href, baseURI } of findAll<SVGUseElement>('use')) {
       if (/^[^#]/.test(href.baseVal)) note(new URL(href.baseVal, baseURI).href, true)
     }
-    return Promise.all([...urls].map(send))
+    return [...urls].map(send)
   }
 
   new PerformanceObserver((entries) => {

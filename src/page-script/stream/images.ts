@@ -1,7 +1,7 @@
 // Streams each image as the leader got it, since a second request may be refused or answered otherwise.
 import { findAll, isOnScreen, listen } from '@/page-script/common/roots'
 import { cachedFile, pictureOf } from './bytes'
-import type { Recording } from './recording'
+import type { Recording, Sweep } from './recording'
 
 const MAX_SIDE = 2560
 /** Images further away than this many screens are sent as a size alone, to keep their place. */
@@ -19,7 +19,7 @@ async function contentOf(image: HTMLImageElement): Promise<string> {
   return bytes ?? (naturalWidth > 1 ? currentSrc : '')
 }
 
-export function streamImages(recording: Recording): () => Promise<unknown> {
+export function streamImages(recording: Recording): Sweep {
   async function send(image: HTMLImageElement): Promise<void> {
     const { currentSrc, naturalWidth: width, naturalHeight: height } = image
     if (!image.complete || width === 0) return
@@ -34,7 +34,7 @@ export function streamImages(recording: Recording): () => Promise<unknown> {
       recording.send({ ...picture, url })
   }
 
-  const sweep = (): Promise<unknown> => Promise.all(findAll<HTMLImageElement>('img').map(send))
+  const sweep = (): Promise<void>[] => findAll<HTMLImageElement>('img').map(send)
   // The same address may give another picture when it is loaded again.
   listen(['load'], ({ target }) => target instanceof Image && recording.forget(target))
   recording.sweepOn(['load', 'scroll'], sweep)

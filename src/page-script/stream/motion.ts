@@ -7,7 +7,7 @@ import { wrap } from '@/page-script/common/wrap'
 import { isSent } from '@/page-script/feed/send'
 import type { Leader } from '@/page-script/leader/types'
 import { pictureOf } from './bytes'
-import type { Recording } from './recording'
+import type { Recording, Sweep } from './recording'
 
 /** With nobody looking, a picture is still kept fresh enough to change to. */
 const RATES: Record<LeaderSettings['audience'], { gapMs: number; maxSide: number }> = {
@@ -50,11 +50,12 @@ function versionOf(source: HTMLCanvasElement | HTMLVideoElement): string | null 
   return blank ? null : `${source.currentSrc} ${source.currentTime || unwatched}`
 }
 
-export function streamMotion(recording: Recording, leader: Leader): () => Promise<unknown> {
+export function streamMotion(recording: Recording, leader: Leader): Sweep {
   let timer: number | undefined
   let sending: Promise<unknown> | null = null
 
   async function sendPicture(source: HTMLCanvasElement | HTMLVideoElement): Promise<void> {
+    await leader.briefed
     const isVideo = 'currentTime' in source
     const { audience, stuck } = leader.settings
     // The output plays such a video by itself, so its pictures are only for the preview.
@@ -75,15 +76,16 @@ export function streamMotion(recording: Recording, leader: Leader): () => Promis
   }
 
   /** One round at a time, so a slow phone sends fewer pictures rather than later ones. */
-  function sendPictures(): Promise<unknown> {
+  function sendPictures(): Promise<unknown> | undefined {
     clearTimeout(timer)
+    timer = undefined
     const began = now()
     const sources = recording.run ? findAll<HTMLCanvasElement>('canvas, video') : []
+    if (sources.length === 0) return
     return (sending ??= Promise.all(sources.map(sendPicture)).finally(() => {
       sending = null
       const rest = began + RATES[leader.settings.audience].gapMs - now()
-      if (sources.length > 0) timer = setTimeout(sendPictures, rest)
-      else timer = undefined
+      timer = setTimeout(sendPictures, rest)
     }))
   }
 

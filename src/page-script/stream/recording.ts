@@ -7,6 +7,9 @@ import { paced, setInterval } from '@/page-script/common/time'
 /** A script can change a field or a picture with no event to say so. */
 const SWEEP_MS = 250
 
+/** Sends all that is news of one kind, and gives the work that is left of that, if any. */
+export type Sweep = () => Promise<unknown>[] | Promise<unknown> | void
+
 export class Recording {
   /** Null between runs. Work that began in an earlier run sends nothing. */
   run: WeakMap<object, Map<string, string>> | null = null

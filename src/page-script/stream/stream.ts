@@ -11,9 +11,10 @@ import { holdsSecret, publicValue, secretFilter } from '@/page-script/leader/sec
 import type { Leader } from '@/page-script/leader/types'
 import { streamAnimations } from './animations'
 import { streamAssets } from './assets'
+import { inBatches } from './batches'
 import { streamImages } from './images'
 import { streamMotion } from './motion'
-import { Recording } from './recording'
+import { Recording, type Sweep } from './recording'
 import { sparingFrames } from './spare-frames'
 import { streamStates } from './states'
 
@@ -42,9 +43,8 @@ export function streamDocument(
   ready: Promise<void>,
   onChange: () => void,
 ): void {
-  const recording = new Recording((part: StreamPart) =>
-    leader.send({ type: 'stream', slot: slot!, part: stringify(part) }),
-  )
+  const post = inBatches((part) => leader.send({ type: 'stream', slot: slot!, part }))
+  const recording = new Recording((part: StreamPart) => post(stringify(part)))
   const streams = [
     streamStates,
     streamImages,
@@ -53,10 +53,11 @@ export function streamDocument(
     streamAnimations,
     streamAssets,
   ]
-  const sweeps = streams.map((stream) => stream(recording, leader))
+  const sweeps: Sweep[] = streams.map((stream) => stream(recording, leader))
   /** A frame of the parent's own origin is never given one, since the parent records it. */
   let slot = leader.nested ? null : ''
   let stop: (() => void) | undefined
+  let waiting = false
 
   function placeFrame(frame: HTMLIFrameElement): void {
     const id = recording.idOf(frame)
@@ -82,7 +83,10 @@ export function streamDocument(
   }
 
   async function restart(): Promise<void> {
+    if (waiting) return
+    waiting = true
     await ready
+    waiting = false
     stop?.()
     stop = undefined
     recording.end()
@@ -102,10 +106,9 @@ export function streamDocument(
         sampling: { mousemove: false, mouseInteraction: false },
       }),
     )
-    await atMost(
-      FIRST_PICTURES_MS,
-      sweeps.map(async (sweep) => sweep()),
-    )
+    const unsent = sweeps.flatMap((sweep) => sweep() ?? [])
+    // With nothing to wait for, the whole document leaves as one message.
+    if (unsent.length > 0) await atMost(FIRST_PICTURES_MS, unsent)
     if (recording.run === run) recording.send({ kind: 'complete' })
   }
 
@@ -119,4 +122,5 @@ export function streamDocument(
     slot = given
     void restart()
   })
+  if (!leader.nested) void restart()
 }
