@@ -11,6 +11,7 @@ import { shareAlarm } from './alarm'
 import { awaitAnswers } from './answers'
 import { keepMute, pretendPointerCapture, stayPut } from './manners'
 import { guardNetwork } from './network'
+import { watchPending } from './pending'
 import { keepStoragePrivate } from './storage'
 import { compareChecks } from './verdicts'
 
@@ -37,7 +38,8 @@ export function follow(
   if (document.scripts.length > 0) refused()
   const answers = hasMedia ? awaitAnswers(refused) : null
   const seal = shareAlarm(line.nested, guardNetwork(answers, refused))
-  const compare = compareChecks((same) => line.send({ type: 'verdict', same }))
+  const pending = watchPending()
+  const compare = compareChecks(pending, (same) => line.send({ type: 'verdict', same }))
   keepStoragePrivate()
   stayPut(refused)
   keepMute()
@@ -52,6 +54,8 @@ export function follow(
       case 'scroll': {
         const node = nodeAt(message.path)
         if (message.prompted && (message.x || message.y)) seal()
+        // The page hears of it at its next frame.
+        pending.add()
         return node && scrollNode(node, message)
       }
       case 'playback': {

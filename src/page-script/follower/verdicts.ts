@@ -3,11 +3,22 @@ import type { Sent } from '@/lib/mirror/wire'
 import { isMoving, likeness } from '@/page-script/common/likeness'
 import { mediaOfDocument } from '@/page-script/common/media'
 import { clearTimeout, setTimeout } from '@/page-script/common/time'
+import type { Pending } from './pending'
 
-/** A page may answer an input a frame later here, and a player takes longer still to start. */
-const PATIENCE = { page: { tries: 3, gapMs: 10 }, media: { tries: 10, gapMs: 50 } }
+/**
+ * How long a difference may last. An idle page has only the events that are queued already, a busy
+ * one may answer an input a frame later here, and a player takes longer still to start.
+ */
+const PATIENCE = {
+  idle: { tries: 2, gapMs: 1 },
+  busy: { tries: 3, gapMs: 10 },
+  media: { tries: 10, gapMs: 50 },
+}
 
-export function compareChecks(tell: (same: boolean) => void): (check: Sent<'check'>) => void {
+export function compareChecks(
+  pending: Pending,
+  tell: (same: boolean) => void,
+): (check: Sent<'check'>) => void {
   let misses = 0
   let timer: number | undefined
 
@@ -15,7 +26,8 @@ export function compareChecks(tell: (same: boolean) => void): (check: Sent<'chec
     clearTimeout(timer)
     const media = mediaOfDocument()
     const same = media === check.media && check.digest !== null && check.digest === likeness(media)
-    const { tries, gapMs } = PATIENCE[isMoving(check.media) ? 'media' : 'page']
+    const { tries, gapMs } =
+      PATIENCE[isMoving(check.media) ? 'media' : pending.any() ? 'busy' : 'idle']
     misses = same ? 0 : misses + 1
     if (same || misses >= tries) tell(same)
     else timer = setTimeout(() => compare(check), gapMs)

@@ -1,9 +1,9 @@
 // Sends the presenter's taps, typing and scrolling to be replayed, or says that they cannot be.
 import { recordEvent } from '@/page-script/common/events'
 import { isField, readField } from '@/page-script/common/fields'
-import { pathOf, scrollerOf } from '@/page-script/common/paths'
+import { pathOf } from '@/page-script/common/paths'
 import { listen, targetOf } from '@/page-script/common/roots'
-import { clearTimeout, setTimeout } from '@/page-script/common/time'
+import { clearTimeout, now, setTimeout } from '@/page-script/common/time'
 import { holdsSecret, isSecret } from './secrets'
 import type { Leader } from './types'
 
@@ -18,11 +18,14 @@ const SEQUELS = [
 ]
 const SCROLLS = ['wheel', 'touchmove']
 const SCROLL_REST_MS = 150
+/** The app needs to hear only once that the presenter has acted, but a message can be dropped. */
+const RETELL_MS = 1000
 
 /** `onInput` is called after anything that may have changed the screen. */
 export function captureInput(leader: Leader, onInput: () => void): void {
   let clickedLabel: HTMLLabelElement | null = null
   let scrolling: number | undefined
+  let toldAt = -Infinity
 
   /** Offsets are sent as state, so comparing the views can wait until the page is at rest. */
   function onScroll(): void {
@@ -64,7 +67,8 @@ export function captureInput(leader: Leader, onInput: () => void): void {
   function hear(event: Event): void {
     const target = targetOf(event)
     if (!(event.isTrusted || leader.acting) || !(target instanceof Element)) return
-    if (ACTS.includes(event.type) && !isPageClick(event)) {
+    if (ACTS.includes(event.type) && !isPageClick(event) && now() - toldAt > RETELL_MS) {
+      toldAt = now()
       leader.touched = true
       leader.send({ type: 'touched' })
     }
@@ -76,18 +80,10 @@ export function captureInput(leader: Leader, onInput: () => void): void {
   const isPageClick = (event: Event): boolean =>
     /^(input|change)$/.test(event.type) && followsFromClick(event, targetOf(event))
 
-  function sendScroll(node: Node): void {
-    if (leader.settings.replay === 'off' || (node.ownerDocument ?? node) !== document) return
-    const { scrollLeft: x, scrollTop: y } = scrollerOf(node)
-    leader.send({ type: 'scroll', path: pathOf(node), x, y, prompted: leader.touched })
-    onScroll()
-  }
-
   for (const type of [...ACTS, ...HOVERS, ...SEQUELS]) {
     addEventListener(type, hear, { capture: true, passive: true })
   }
   // These stop at a shadow root.
   listen(['change', 'submit'], (event) => event.currentTarget instanceof ShadowRoot && hear(event))
-  listen(['scroll'], (event) => sendScroll(event.target as Node))
-  leader.on('replay', () => sendScroll(document))
+  listen(['scroll'], () => leader.settings.replay !== 'off' && onScroll())
 }

@@ -8,6 +8,7 @@ import {
 } from '@/page-script/common/media'
 import { listen } from '@/page-script/common/roots'
 import { paced, setInterval } from '@/page-script/common/time'
+import { shareScrolls } from './scrolls'
 import { holdsSecret } from './secrets'
 import type { Leader } from './types'
 
@@ -16,12 +17,14 @@ const HEARTBEAT_MS = 1000
 /** Gives the function that asks for a check after a change. */
 export function reportChecks(leader: Leader, ready: Promise<void>): () => void {
   const replaying = (): boolean => leader.settings.replay !== 'off'
+  const sendScrolls = shareScrolls(leader)
 
   function check(): void {
     if (replaying() && holdsSecret()) leader.send({ type: 'unsafe' })
     // The top document's check covers its frames.
     if (leader.nested) return
     const media = mediaOfDocument()
+    if (replaying()) sendScrolls()
     if (replaying() || media !== 'none') {
       leader.send({ type: 'check', media, digest: replaying() ? likeness(media) : null })
     }
