@@ -26,24 +26,23 @@ export async function frameOf(view: Locator): Promise<Frame> {
   return frame!
 }
 
-export async function outputMode(output: Page): Promise<'live' | 'stream'> {
-  return (await liveView(output).count()) > 0 ? 'live' : 'stream'
+export function outputMode(output: Page): Promise<'live' | 'stream'> {
+  return output.evaluate((live) => (document.querySelector(live) ? 'live' : 'stream'), LIVE)
 }
 
-/** Resolves when the output is no longer in that mode. */
-export async function modeEnds(output: Page, mode: 'live' | 'stream'): Promise<void> {
-  await output.locator('html').evaluate(
-    (html, [selector, live]) =>
+/** Resolves in the very task in which the output goes live, where a locator would poll. */
+export function goesLive(output: Page): Promise<void> {
+  return output.evaluate(
+    (live) =>
       new Promise<void>((resolve) => {
-        const observer = new MutationObserver(function () {
-          if (!!html.querySelector(selector) === live) return
+        if (document.querySelector(live)) return resolve()
+        new MutationObserver((_changes, observer) => {
+          if (!document.querySelector(live)) return
           observer.disconnect()
           resolve()
-        })
-        observer.observe(html, { subtree: true, childList: true, attributes: true })
-        if (!!html.querySelector(selector) !== live) resolve()
+        }).observe(document, { subtree: true, childList: true, attributes: true })
       }),
-    [LIVE, mode === 'live'] as const,
+    LIVE,
   )
 }
 
