@@ -21,3 +21,8 @@ test('only the wide pages are split, and only where they are the rule', () => {
   expect(pagesToSplit([plain, wide, wide])).toEqual([2, 3])
   expect(pagesToSplit([plain, wide, plain])).toEqual([])
 })
+
+test('a talk with notes is split even when a longer appendix was joined to it', () => {
+  const pages = [...Array(3).fill(page(32, 9)), ...Array(20).fill(page(16, 9))]
+  expect(pagesToSplit(pages)).toEqual([1, 2, 3])
+})

@@ -10,13 +10,13 @@ export function isDoubleWide({ width, height }: Size): boolean {
   return half > 1.24 && half < 2.01
 }
 
-/**
- * The numbers of the pages to offer a split for; the user has the last word. None where most pages
- * have another shape, since a wide page among them is a fold-out or a panorama.
- */
+/** Fewer wide pages than this, among more of another shape, are fold-outs or panoramas. */
+const SHORTEST_TALK = 3
+
+/** The numbers of the pages to offer a split for; the user has the last word. */
 export function pagesToSplit(sizes: readonly Size[]): number[] {
   const wide = sizes.flatMap((size, index) => (isDoubleWide(size) ? [index + 1] : []))
-  return wide.length * 2 >= sizes.length ? wide : []
+  return wide.length >= Math.min(SHORTEST_TALK, sizes.length / 2) ? wide : []
 }
 
 /** A choice of side holds only for the pages that are double-wide. */
