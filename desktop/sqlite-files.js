@@ -8,7 +8,9 @@ for (const name of ['jRead', 'jWrite', 'jTruncate', 'jSync', 'jDelete']) {
   const original = AccessHandlePoolVFS.prototype[name]
   AccessHandlePoolVFS.prototype[name] = function (...args) {
     try {
-      return original.apply(this, args)
+      const result = original.apply(this, args)
+      // A disk that is really full cuts a write short, where a quota throws.
+      return name === 'jWrite' && result === SQLITE_IOERR ? SQLITE_FULL : result
     } catch (error) {
       return error.name === 'QuotaExceededError' ? SQLITE_FULL : SQLITE_IOERR
     }

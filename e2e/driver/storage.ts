@@ -46,14 +46,19 @@ async function spoilWrites(phone: Page, count: number, fault: string): Promise<v
   }`)
 }
 
+const GROWS = '(args[1]?.at ?? 0) + args[0].byteLength > this.getSize()'
+
 /** After `count` more writes by the database, none of its files can grow. */
 export const fillDisk = (phone: Page, count = 0): Promise<void> =>
   spoilWrites(
     phone,
     count,
-    `if ((args[1]?.at ?? 0) + args[0].byteLength > this.getSize())
-      throw new DOMException('No space available for this operation', 'QuotaExceededError')`,
+    `if (${GROWS}) throw new DOMException('No space available for this operation', 'QuotaExceededError')`,
   )
+
+/** The next write that would grow a database file takes no bytes, as on a disk with no block left. */
+export const cutWriteShort = (phone: Page): Promise<void> =>
+  spoilWrites(phone, 0, `if (${GROWS}) { left = Infinity; return 0 }`)
 
 export const freeDisk = (phone: Page): Promise<void> => spoilWrites(phone, Infinity, '')
 

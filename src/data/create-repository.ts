@@ -1,4 +1,5 @@
 // Joins the tables into the repository. Transactions are queued: one connection cannot overlap them.
+import { isStorageFull } from '@/lib/errors'
 import { bookmarkTable } from './bookmarks'
 import { documentTable } from './documents'
 import { fileTable } from './file-references'
@@ -12,6 +13,8 @@ import type { Repository, Tables } from './types'
 export interface RepositoryOptions {
   connect: () => Promise<SqlConnection>
   newId: () => string
+  /** Called when the disk is full. If it frees some of it, the transaction is run once more. */
+  makeRoom?: () => Promise<boolean>
   /** Called after a commit that changed something, with the files that it left unused. */
   onCommit?: (changes: Change[], unusedFiles: string[]) => void
 }
@@ -28,7 +31,8 @@ function createTables(context: TableContext): Tables {
   }
 }
 
-export function createRepository({ connect, newId, onCommit }: RepositoryOptions): Repository {
+export function createRepository(options: RepositoryOptions): Repository {
+  const { connect, newId, makeRoom, onCommit } = options
   let connection: SqlConnection | undefined
   let queue: Promise<unknown> = Promise.resolve()
 
@@ -60,7 +64,12 @@ export function createRepository({ connect, newId, onCommit }: RepositoryOptions
   }
 
   function transaction<T>(work: (tables: Tables) => Promise<T>): Promise<T> {
-    const result = queue.then(() => run(work))
+    const result = queue
+      .then(() => run(work))
+      .catch(async (error: unknown) => {
+        if (isStorageFull(error) && (await makeRoom?.())) return run(work)
+        throw error
+      })
     queue = Promise.allSettled([result])
     return result
   }

@@ -4,7 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite'
 import { createRepository } from './create-repository'
 import { queryClient } from './query-client'
 import type { SqlConnection, SqlValue } from './sql'
-import { removeStoredFiles } from './stored-files'
+import { makeRoom, removeStoredFiles } from './stored-files'
 
 async function connect(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('presentations.db')
@@ -25,6 +25,7 @@ async function connect(): Promise<SqlConnection> {
 export const repository = createRepository({
   connect,
   newId: randomUUID,
+  makeRoom,
   onCommit(changes, unusedFiles) {
     for (const queryKey of new Map(changes.map((key) => [key.join(), key])).values()) {
       void queryClient.invalidateQueries({ queryKey })

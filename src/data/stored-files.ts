@@ -5,6 +5,8 @@ import type { Repository } from './types'
 
 const FILES = 'files'
 const CACHE = 'cache'
+/** Enough for the journal of the largest change, such as deleting a deck of 3,000 slides. */
+const ROOM_BYTES = 8_000_000
 
 /** An import may not have committed these yet, so the sweep leaves them alone. */
 const madeInThisRun = new Set<string>()
@@ -33,6 +35,21 @@ export async function removeStoredFiles(paths: Iterable<string>): Promise<void> 
     await Promise.allSettled([...removalListeners].map((listener) => listener(path)))
     await Promise.allSettled([files.remove(path), files.remove(cacheFolder(path))])
   }
+}
+
+/** Gives up some of the cache, so that the database can write on a full disk. False if it is empty. */
+export async function makeRoom(): Promise<boolean> {
+  let freed = 0
+  for (const folder of await files.list(CACHE)) {
+    for (const name of await files.list(`${CACHE}/${folder}`)) {
+      const path = `${CACHE}/${folder}/${name}`
+      const removal = files.size(path).then((size) => files.remove(path).then(() => size))
+      // A picture that is being written stays, as does an export.
+      freed += (await removal.catch(() => null)) ?? 0
+      if (freed >= ROOM_BYTES) return true
+    }
+  }
+  return freed > 0
 }
 
 /** Removes what an earlier run left behind when it was killed between a file and its commit. */
