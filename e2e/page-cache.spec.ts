@@ -1,12 +1,12 @@
 // The page cache is only a cache: what is lost is drawn again, and what cannot be is explained.
-import { addSlide, choose, createDeck, deckMenu, openDeck } from './driver/deck'
+import { addSlide, choose, createDeck, deckMenu, goBack, openDeck, slideRow } from './driver/deck'
 import { finishImports, importFile, pickFiles } from './driver/import'
 import { makeLockedPdf } from './driver/lock-pdf'
 import { makePdf, readPageNumber } from './driver/make-pdf'
 import { colourOn, plugDisplay } from './driver/output'
-import { cachedFiles } from './driver/page-cache'
+import { cachedFiles, cachedPages } from './driver/page-cache'
 import { present } from './driver/show'
-import { storedNames, whileClosed } from './driver/storage'
+import { cutWriteShort, storedNames, whileClosed } from './driver/storage'
 import { expect, test } from './fixtures'
 
 const SMALL = { width: 480, height: 270 }
@@ -58,8 +58,9 @@ test('pictures that are missing, empty or cut short are drawn again', async ({
 
 test('a cache that goes in the middle of a show is drawn again', async ({ app: { phone } }) => {
   await importDeck(phone, await makePdf(5))
-  await present(phone)
-  const output = await plugDisplay(phone, SMALL)
+  // The latest pictures are in memory too.
+  await phone.reload()
+  const output = await startShow(phone)
   await expectPages(phone, output, 1)
   const root = await phone.evaluateHandle(() => navigator.storage.getDirectory())
   await expect(() => root.evaluate(dropCache)).toPass()
@@ -107,35 +108,72 @@ test('a missing PDF is named on the phone, and the output stays neutral', async 
 
 const painters = (phone) => phone.workers().filter((worker) => worker.url().endsWith('/pdf.js'))
 
-/** Imports a PDF after the writes of the workers that wait for it were made to throw `name`. */
-async function importWithFailingWrites(phone, name) {
-  await createDeck(phone)
-  await pickFiles(phone, await makePdf(6), async () => {
-    await addSlide(phone, 'PDF')
-    const cores = await phone.evaluate(() => Math.min(navigator.hardwareConcurrency, 4))
-    await expect.poll(() => painters(phone).length).toBe(Math.ceil(cores * 1.5))
-    for (const worker of painters(phone)) {
-      await worker.evaluate((errorName) => {
-        FileSystemSyncAccessHandle.prototype.write = () => {
-          throw new DOMException('', errorName)
-        }
-      }, name)
+async function leaveNoRoomForPages(phone) {
+  const store = () => phone.workers().find((worker) => worker.url().endsWith('/page-store.js'))
+  await expect.poll(store).toBeTruthy()
+  await store().evaluate(() => {
+    FileSystemSyncAccessHandle.prototype.write = () => {
+      throw new DOMException('', 'QuotaExceededError')
     }
   })
-  return finishImports(phone)
 }
+
+test('a show draws the pages that it lacks even on a full disk', async ({ app: { phone } }) => {
+  await importDeck(phone, await makePdf(4))
+  await whileClosed(phone, dropCache)
+  await leaveNoRoomForPages(phone)
+  await expectPages(phone, await startShow(phone), 4)
+  // The Library may have stored the first in time.
+  expect((await cachedPages(phone)).length).toBeLessThanOrEqual(1)
+})
 
 test('a disk that fills while pages are stored is named, and leaves nothing', async ({
   app: { phone },
 }) => {
-  expect(await importWithFailingWrites(phone, 'QuotaExceededError')).toContain('storage is full')
+  await createDeck(phone)
+  await pickFiles(phone, await makePdf(6), async () => {
+    await addSlide(phone, 'PDF')
+    await leaveNoRoomForPages(phone)
+  })
+  expect(await finishImports(phone)).toContain('storage is full')
   await expect.poll(() => storedNames(phone, 'cache')).toEqual([])
   await expect.poll(() => storedNames(phone, 'files')).toEqual([])
   // With no file open, the workers end and their memory is given back.
   await expect.poll(() => painters(phone)).toEqual([])
 })
 
+test('on a full disk the cache makes room for the database', async ({ app: { phone } }) => {
+  await importDeck(phone, await makePdf(3))
+  await goBack(phone)
+  await cutWriteShort(phone)
+  await deckMenu(phone, 'Talk', 'Duplicate')
+  await expect(phone.getByText('3 slides').filter({ visible: true })).toHaveCount(2)
+  expect((await cachedPages(phone)).length).toBeLessThan(3)
+})
+
 test('workers that crash are replaced, and no page is lost', async ({ app: { phone } }) => {
-  expect(await importWithFailingWrites(phone, 'UnknownError')).toBeNull()
-  expect((await cachedFiles(phone)).filter(({ size }) => size > 0)).toHaveLength(12)
+  await createDeck(phone)
+  await pickFiles(phone, await makePdf(30), async () => {
+    await addSlide(phone, 'PDF')
+    const cores = await phone.evaluate(() => Math.min(navigator.hardwareConcurrency, 4))
+    await expect.poll(() => painters(phone).length).toBe(cores)
+    for (const worker of painters(phone)) {
+      await worker.evaluate(() => {
+        OffscreenCanvasRenderingContext2D.prototype.drawImage = () => {
+          throw new DOMException('', 'UnknownError')
+        }
+      })
+    }
+  })
+  expect(await finishImports(phone)).toBeNull()
+  expect(await cachedPages(phone)).toHaveLength(30)
+})
+
+test('a long import stores every page, and its last gets a thumbnail when it is listed', async ({
+  app: { phone },
+}) => {
+  await importDeck(phone, await makePdf(120))
+  expect(await cachedPages(phone)).toHaveLength(120)
+  await phone.getByTestId('slides').evaluate((list) => (list.scrollTop = list.scrollHeight))
+  await expect(slideRow(phone, 120).locator('img')).toHaveJSProperty('naturalWidth', 480)
 })

@@ -29,6 +29,10 @@ export function cachedFiles(phone: Page): Promise<CachedFile[]> {
   })
 }
 
+/** The pages' own pictures, without thumbnails and details. */
+export const cachedPages = async (phone: Page): Promise<CachedFile[]> =>
+  (await cachedFiles(phone)).filter(({ path, size }) => size > 0 && /\/[\d_-]+\.jpg$/.test(path))
+
 /** The stored picture of a page, of the only PDF there is. */
 export async function cachedPage(phone: Page, pageNumber: number): Promise<PNG> {
   const file = (await cachedFiles(phone)).find(({ path }) => path.endsWith(`/${pageNumber}.jpg`))

@@ -11,8 +11,10 @@ import { requirePdf, withPdf } from './pictures-documents'
 /** Details are many and large, so a document keeps only its latest. */
 const KEPT_DETAILS = 16
 
-/** By PDF: the names in its cache, least recently used first. It spares asking the disk in vain. */
+/** By PDF: the names that may be in its cache, least recently used first. */
 const listings = new Map<string, Promise<Set<string>>>()
+/** Only a power cut leaves a picture cut short, so those drawn since the app started are whole. */
+const drawnNow = new Set<string>()
 
 const pathOf = (file: string, name: string): string => `${cacheFolder(file)}/${name}`
 
@@ -37,6 +39,7 @@ function listing(file: string): Promise<Set<string>> {
 async function isWhole(path: string): Promise<boolean> {
   const size = (await files.size(path)) ?? 0
   if (size < 2) return false
+  if (drawnNow.has(path)) return true
   const [first, second] = await files.read(path, { offset: size - 2, length: 2 })
   return first === 0xff && second === 0xd9
 }
@@ -62,26 +65,37 @@ async function explain(error: unknown, { file, pageNumber }: PageSource): Promis
   throw new Error(message, { cause: error })
 }
 
-async function draw(source: PageSource, drawing: Drawing, small?: Drawing): Promise<void> {
+async function draw(
+  source: PageSource,
+  drawing: Drawing,
+  small?: Drawing & { canWait: boolean },
+): Promise<void> {
   const { file, pageNumber } = source
   const names = small ? [drawing.name, small.name] : [drawing.name]
   for (const name of names) await discard(file, name)
+  const known = await listing(file)
+  for (const name of names) {
+    drawnNow.add(pathOf(file, name))
+    known.add(name)
+  }
   await withPdf(file, () =>
     documents.renderPage(file, pageNumber, drawing.width, {
       target: cachePath(source, drawing),
       region: nest(drawing.region, source.part),
-      thumbnail: small && { target: cachePath(source, small), width: small.width },
+      thumbnail: small && { ...small, target: cachePath(source, small) },
     }),
   ).catch((error: unknown) => explain(error, source))
-  for (const name of names) (await listing(file)).add(name)
 }
 
-/** Draws whichever of the page's picture and thumbnail is lacking; the other may be on screen. */
-export async function drawPage(source: PageSource): Promise<void> {
+/**
+ * Draws whichever of the page's picture and thumbnail is lacking; the other may be on screen. The
+ * thumbnail is certain only for a page that is `listed`.
+ */
+export async function drawPage(source: PageSource, listed: boolean): Promise<void> {
   const [page, small] = [pageDrawing(source), thumbnailDrawing(source)]
   const [hasPage, hasSmall] = await Promise.all([isCached(source, page), isCached(source, small)])
-  if (!hasPage) await draw(source, page, hasSmall ? undefined : small)
-  else if (!hasSmall) await draw(source, small)
+  if (!hasPage) await draw(source, page, hasSmall ? undefined : { ...small, canWait: !listed })
+  else if (listed && !hasSmall) await draw(source, small)
 }
 
 export async function drawDetail(source: PageSource, drawing: Drawing): Promise<void> {

@@ -14,27 +14,42 @@ export { openPdf, pdfPassword } from './pictures-documents'
 
 /** Redrawing a progress bar for every page would cost a good part of drawing the page. */
 const PROGRESS_MS = 200
+/** The Editor shows about this many of an import's pages as they arrive. */
+const FIRST_LISTED = 12
 
-const queue = createRenderQueue(documents.concurrency)
+const queue = createRenderQueue(documents.concurrency, documents.backlog)
 /** Nothing may be drawn from these again: it would bring their cache folders back. */
 const removed = new Set<string>()
+const stageWatchers = new Map<string, () => void>()
 
 beforeFileRemoval(async (file) => {
   removed.add(file)
   await queue.drain(file)
+  stageWatchers.delete(file)
   forgetCache(file)
   await forgetPdf(file)
 })
 
 export const { drawOnFrom, makeRoomForShow } = queue
 
-/** Where a picture is or will be, and for a PDF page how to look for it and make it. */
-interface Route extends Omit<Picture, 'uri'> {
-  cached?: { has(): Promise<boolean>; job: Job }
+/** Resolves when a stage first needs a page of this PDF. */
+export const whenStaged = (file: string): Promise<void> =>
+  new Promise((resolve) => stageWatchers.set(file, resolve))
+
+/** How to look for a PDF page's picture, and how to make it. */
+interface Cached {
+  has(): Promise<boolean>
+  job: Job
 }
 
-function pageJob(source: PageSource): Job {
-  return { ...source, key: cachePath(source, pageDrawing(source)), work: () => drawPage(source) }
+/** Where a picture is or will be. */
+interface Route extends Omit<Picture, 'uri'> {
+  cached?: Cached
+}
+
+function pageJob(source: PageSource, listed: boolean): Job {
+  const key = cachePath(source, pageDrawing(source))
+  return { ...source, key, work: () => drawPage(source, listed) }
 }
 
 function routeTo(source: PictureSource, want: PictureWant): Route {
@@ -46,13 +61,28 @@ function routeTo(source: PictureSource, want: PictureWant): Route {
   const file = cachePath(source, drawing)
   const job = detail
     ? { ...source, key: file, work: () => drawDetail(source, detail) }
-    : pageJob(source)
+    : pageJob(source, want === 'thumbnail')
   return { file, region: drawing.region, cached: { has: () => isCached(source, drawing), job } }
 }
 
 async function enqueue(job: Job, urgency: Urgency, signal?: AbortSignal): Promise<void> {
   if (removed.has(job.file)) throw new Withdrawn()
   await queue.run(job, urgency, signal)
+}
+
+async function provide(
+  { has, job }: Cached,
+  urgency: Urgency,
+  signal?: AbortSignal,
+): Promise<void> {
+  if (urgency === 'shown' || urgency === 'next') stageWatchers.get(job.file)?.()
+  // A first wish may join a job that was asked for without the thumbnail.
+  for (let wishes = 0; wishes < 2 && !(await has()); wishes++) {
+    await enqueue(job, urgency, signal).catch(async (error: unknown) => {
+      // The desktop can show a picture that a full disk did not take.
+      if (!isStorageFull(error) || !(await has())) throw error
+    })
+  }
 }
 
 /** The stored file that answers a wish. Wishes with the same file get the same picture. */
@@ -67,7 +97,7 @@ export async function loadPicture(
 ): Promise<Picture> {
   const { file, region, cached } = routeTo(source, want)
   if (cached) {
-    if (!(await cached.has())) await enqueue(cached.job, urgency, signal)
+    await provide(cached, urgency, signal)
   } else if ((await files.size(file)) === null) {
     throw new Error('The image is missing from the app’s storage. Add it again.')
   }
@@ -90,9 +120,9 @@ export async function renderPages(
   let done = 0
   let reportedAt = 0
 
-  async function render(source: PageSource): Promise<void> {
+  async function render(source: PageSource, index: number): Promise<void> {
     try {
-      await enqueue(pageJob(source), 'background', rest.signal)
+      await enqueue(pageJob(source, index < FIRST_LISTED), 'background', rest.signal)
     } catch (error) {
       if (error instanceof Withdrawn) return
       if (isStorageFull(error) || error instanceof MissingPdfError) {

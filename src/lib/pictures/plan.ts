@@ -5,7 +5,6 @@ import type { PageSource, PictureWant } from '@/types/picture'
 
 /** Pixels on the longer side of a page's kept picture. */
 export const PAGE_SIDE = 1920
-/** A quarter, which the desktop makes from a drawn page at almost no cost. */
 const THUMBNAIL_SIDE = PAGE_SIDE / 4
 export const JPEG_QUALITY = 0.9
 

@@ -5,8 +5,8 @@ import { createRenderQueue, Withdrawn } from './queue'
 const settle = () => new Promise((resolve) => setImmediate(resolve))
 
 /** A queue whose jobs end only when the test says so. */
-function bench(slots) {
-  const queue = createRenderQueue(slots)
+function bench(slots, backlog) {
+  const queue = createRenderQueue(slots, backlog)
   const started = []
   const running = new Map()
   return {
@@ -60,6 +60,14 @@ test('in a show, background work takes one slot and runs on from the page on sta
   endShow()
   await settle()
   expect(jobs.running.size).toBe(4)
+})
+
+test('the engine has a backlog at hand until the last pages, which wait for a free slot', async () => {
+  const jobs = bench(2, 2)
+  for (let page = 1; page <= 10; page++) jobs.ask(page, 'background')
+  const counts = []
+  for (; jobs.running.size > 0; await jobs.finish()) counts.push(jobs.running.size)
+  expect(counts).toEqual([4, 4, 4, 3, 2, 2, 2, 2, 2, 1])
 })
 
 test('a withdrawn wish gives up its place, and a job that nobody wants never starts', async () => {

@@ -35,7 +35,7 @@ interface Entry extends Job, Waiting {
   running?: Promise<void>
 }
 
-export function createRenderQueue(slots: number): RenderQueue {
+export function createRenderQueue(slots: number, backlog = 0): RenderQueue {
   const entries = new Map<string, Entry>()
   let shows = 0
   let place: PagePlace | null = null
@@ -53,7 +53,7 @@ export function createRenderQueue(slots: number): RenderQueue {
   function fill(): void {
     const waiting = [...entries.values()].filter((entry) => !entry.running)
     const running = entries.size - waiting.length
-    const next = pickNext(waiting, { slots, running, showing: shows > 0, place })
+    const next = pickNext(waiting, { slots, backlog, running, showing: shows > 0, place })
     if (!next) return
     next.running = start(next)
     fill()

@@ -31,6 +31,8 @@ async function printDeck(file: string, target: string): Promise<void> {
 export const documents: Documents = {
   // Android's renderer takes one lock for the whole process.
   concurrency: 1,
+  backlog: 0,
+  takesEveryCore: false,
   warm: () => undefined,
 
   async open(file, password) {

@@ -1,15 +1,20 @@
-// PDFs on the desktop: PDFium in a few workers, which also encode and store the pages.
+// PDFs on the desktop: PDFium in a few workers, which also encode the pages.
+import { startPageStore, storeJpegs } from './page-store'
 import { PdfWorker } from './pdf-worker'
+import type { Answers, PageRequest } from './protocol'
 import type { Documents } from './types'
 
-/** More than the cores, since a worker spends about a third of its time waiting for storage. */
-const WORKERS = Math.ceil(Math.min(navigator.hardwareConcurrency, 4) * 1.5)
+const WORKERS = Math.min(navigator.hardwareConcurrency, 4)
+/** After a run of more pages than a list shows, the work was an import and is over. */
+const LONG_RUN = 64
 /** How long warmed workers wait for a file to be picked. */
 const WARM_MS = 120_000
 
 /** The open files. */
 const passwords = new Map<string, string | undefined>()
 let workers: PdfWorker[] = []
+/** Pages under way, and how many were asked for since there last was none. */
+const run = { open: 0, length: 0 }
 let warmTimer: ReturnType<typeof setTimeout> | undefined
 
 const living = (): PdfWorker[] => (workers = workers.filter((worker) => !worker.ended))
@@ -20,14 +25,17 @@ function startWorker(rehearse: boolean): PdfWorker {
   return worker
 }
 
-/** Nothing waits behind another page, which may hang; the callers keep to `concurrency`. */
-const freeWorker = (): PdfWorker =>
-  living().find((worker) => worker.unanswered === 0) ?? startWorker(false)
+function freeWorker(): PdfWorker {
+  const [idlest] = living().toSorted((a, b) => a.unanswered - b.unanswered)
+  const willDo = idlest && (idlest.unanswered === 0 || workers.length >= WORKERS)
+  return willDo ? idlest : startWorker(false)
+}
 
 /** WebAssembly memory never shrinks, so only ending a worker gives it back. */
-function endIdleWorkers(): void {
-  if (passwords.size > 0 || warmTimer) return
-  for (const worker of living()) if (worker.unanswered === 0) worker.end()
+function endIdleWorkers(keptForOpenFiles = WORKERS): void {
+  if (warmTimer) return
+  const idle = living().filter((worker) => worker.unanswered === 0)
+  for (const worker of idle.slice(passwords.size > 0 ? keptForOpenFiles : 0)) worker.end()
 }
 
 function stopWarming(): void {
@@ -36,13 +44,26 @@ function stopWarming(): void {
   endIdleWorkers()
 }
 
+function render(page: PageRequest): Promise<Answers['render']> {
+  const request = { kind: 'render', ...page } as const
+  const worker = freeWorker()
+  return worker.ask(request).catch((error: unknown) => {
+    if (!worker.ended) throw error
+    // The worker or the page before may be at fault, so this page gets one clean start.
+    return startWorker(false).ask(request)
+  })
+}
+
 export const documents: Documents = {
   concurrency: WORKERS,
+  backlog: WORKERS,
+  takesEveryCore: navigator.hardwareConcurrency <= WORKERS,
 
   warm() {
     clearTimeout(warmTimer)
     warmTimer = setTimeout(stopWarming, WARM_MS)
     while (living().length < WORKERS) startWorker(true)
+    startPageStore()
   },
 
   async open(file, password) {
@@ -57,15 +78,12 @@ export const documents: Documents = {
   },
 
   async renderPage(file, page, width, options) {
-    const password = passwords.get(file)
-    const request = { kind: 'render', file, password, page, width, ...options } as const
-    const worker = freeWorker()
+    run.length = run.open++ === 0 ? 1 : run.length + 1
     try {
-      await worker.ask(request)
-    } catch (error) {
-      if (!worker.ended) throw error
-      // The worker may be at fault rather than the page, which gets one clean start.
-      await startWorker(false).ask(request)
+      const password = passwords.get(file)
+      await storeJpegs(await render({ file, password, page, width, ...options }))
+    } finally {
+      if (--run.open === 0 && run.length >= LONG_RUN) endIdleWorkers(1)
     }
   },
 

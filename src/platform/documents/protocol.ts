@@ -1,4 +1,4 @@
-// What the app and its PDF workers say to each other. A worker gets one request at a time.
+// What the app and its PDF workers say to each other. A worker answers its requests in order.
 import type { Size } from '@/types/geometry'
 import type { DocumentFault, RenderOptions } from './types'
 
@@ -18,4 +18,21 @@ export type Request =
   | ({ kind: 'render' } & PageRequest)
   | { kind: 'close'; file: string }
 
-export type Reply = { pages: Size[] } | { fault: DocumentFault } | { crash: string }
+export interface Jpeg {
+  /** In app storage. */
+  path: string
+  bytes: ArrayBuffer
+}
+
+export interface Answers {
+  start: void
+  measure: Size[]
+  render: Jpeg[]
+  close: void
+}
+
+export type Reply = { value: unknown } | { fault: DocumentFault } | { crash: string }
+
+/** These two are to and from the worker that stores pages, which answers in any order. */
+export type ToStore = Jpeg & { id: number }
+export type Stored = { id: number; error?: unknown }

@@ -16,14 +16,21 @@ export interface RenderOptions {
   target: string
   /** The part of the displayed page to draw; `width` is then this part's. */
   region?: Rect
-  /** A second JPEG of the same picture. `width` is a quarter of the first's. */
-  thumbnail?: { target: string; width: number }
+  /**
+   * A second, small JPEG of the same picture. One that `canWait` may be left out, where drawing it
+   * later on its own would be quick.
+   */
+  thumbnail?: { target: string; width: number; canWait?: boolean }
 }
 
 /** Draws documents that are in app storage. Pages count from 1. Faults are `DocumentError`s. */
 export interface Documents {
   /** How many pages it can draw at once. */
   concurrency: number
+  /** How many more it should have at hand, so that it waits neither for storage nor for the app. */
+  backlog: number
+  /** Whether drawing that many leaves no core for other work. */
+  takesEveryCore: boolean
   /** Starts the engine ahead of its first use. */
   warm(): void
   /** Gives each page's displayed size in points, after crop box and rotation. */

@@ -1,4 +1,5 @@
 // App storage on the desktop.
+import { letGo } from './held'
 import { folderHandle, readBlob, splitPath, writeBlob } from './opfs'
 import type { FileStore, PickedFile } from './types'
 
@@ -66,6 +67,7 @@ export const files: FileStore = {
 
   async remove(path) {
     const [parent, name] = splitPath(path)
+    letGo(path)
     await unlessMissing(
       folderHandle(parent).then((folder) => folder.removeEntry(name, { recursive: true })),
     )

@@ -1,4 +1,6 @@
 // Paths in the browser's private file system, for the app and its workers.
+import { heldBlob } from './held'
+
 export async function folderHandle(
   path: string,
   create = false,
@@ -20,8 +22,8 @@ export async function fileHandle(path: string, create = false): Promise<FileSyst
   return (await folderHandle(folder, create)).getFileHandle(name, { create })
 }
 
-export async function readBlob(path: string): Promise<File> {
-  return (await fileHandle(path)).getFile()
+export async function readBlob(path: string): Promise<Blob> {
+  return heldBlob(path) ?? (await fileHandle(path)).getFile()
 }
 
 /** The content appears at once when the write ends; until then a new file is empty. */

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test, vi } from 'vitest'
 import { nodeConnection } from '@/data/memory-repository'
+import { slidePicture } from '@/lib/deck/picture'
 
 // Each test starts the app some fifty times.
 vi.setConfig({ testTimeout: 120_000 })
@@ -37,14 +38,17 @@ async function boot(device = { disk: new Map(), sql: nodeConnection() }) {
       await write(path, Buffer.from(text))
     },
     read: step((path, { offset, length }) => disk.get(path).slice(offset, offset + length)),
+    uri: step((path) => path),
     size: step((path) => disk.get(path)?.length || null),
     list: step((folder) => under(folder).map((path) => path.split('/')[1])),
     remove: step((path) => under(path).forEach((key) => disk.delete(key))),
   }
   const documents = {
     concurrency: 2,
+    takesEveryCore: true,
     open: step((path) => pagesOf(path).map(() => ({ width: 960, height: 540 }))),
-    renderPage: (path, page, width, { target }) => write(target, JPEG),
+    renderPage: (path, page, width, { target }) =>
+      page === app.hungPage ? never : write(target, JPEG),
     close: step(() => {}),
   }
   function startTool(_, path) {
@@ -76,7 +80,7 @@ async function boot(device = { disk: new Map(), sql: nodeConnection() }) {
     onCommit: (_, unused) => void stored.removeStoredFiles(unused),
   })
   vi.doMock('@/data/repository', () => ({ repository }))
-  for (const name of ['state', 'queue', 'pdf', 'pdf-replace', 'pdf-fill-in']) {
+  for (const name of ['state', 'queue', 'pdf', 'pdf-replace', 'pdf-fill-in', '../pictures']) {
     Object.assign(app, await import(/* @vite-ignore */ `./${name}.ts`))
   }
   return Object.assign(app, stored, { repository })
@@ -181,6 +185,18 @@ test('files picked together go in order after the chosen slide, past one that is
   await settle()
   expect(await titlesIn(app, presentationId)).toBe('awxyzb')
   expect(app.useImports.getState().notices).toMatchObject([{ fileName: 'bad.pdf', tone: 'error' }])
+})
+
+test('with no core to spare, reading waits for the drawing only until a page is on stage', async () => {
+  const { app, presentationId } = await deckWithPdf()
+  app.hungPage = 3
+  app.queueImports([pdf('xyz')], app.importPdf, { presentationId })
+  await settle()
+  const slide = (await app.repository.slides.list(presentationId))[2]
+  expect(slide.title).toBe('xyz, page 1')
+  await app.loadPicture(slidePicture(slide), 'full', { urgency: 'next' })
+  await settle()
+  expect(await titlesIn(app, presentationId)).toBe('abxyz')
 })
 
 test('an edit and a duplicate made at any step get the titles, around the edit', async () => {

@@ -4,7 +4,8 @@ import { pagePicture } from '@/lib/deck/picture'
 import { pageFields, UNREAD, UNWRITTEN } from '@/lib/pdf/slide-fields'
 import { sideFor } from '@/lib/pdf/split'
 import { describeFaults } from '@/lib/pdf/words'
-import { renderPages } from '@/stores/pictures'
+import { documents } from '@/platform/documents'
+import { renderPages, whenStaged } from '@/stores/pictures'
 import { useShow } from '@/stores/show'
 import type { DocumentKind, NotesSide } from '@/types/deck'
 import type { Size } from '@/types/geometry'
@@ -69,16 +70,18 @@ export async function importStoredPdf(
     const { fields } = pageFields(UNWRITTEN, page)
     return { type: 'docPage', sourceRef: path, pageNumber, size, ...fields }
   })
-  const { slideIds, docId } = await task.addSlides(slides, documentRow(pdf, 'importing'))
 
-  // The reader waits for a first picture, since the deck cannot be presented before that.
+  // Reading beside the drawing needs a spare core. Without one it follows, unless notes are needed.
   let startReading = (): void => {}
-  const reading = new Promise<void>((resolve) => (startReading = resolve))
+  const mayRead = new Promise<void>((resolve) => (startReading = resolve))
+  const drawn = drawPages(pdf, task, documents.takesEveryCore ? undefined : startReading)
+  void Promise.race([Promise.allSettled([drawn]), whenStaged(path)]).then(startReading)
+
+  const { slideIds, docId } = await task.addSlides(slides, documentRow(pdf, 'importing'))
+  const reading = mayRead
     .then(() => fillInSlides(docId!, task.signal))
     .then((faults) => faults.forEach(task.notify))
-  const drawing = drawPages(pdf, task, startReading)
-    .finally(startReading)
-    .then(() => task.progress('Reading titles and notes…', 1))
+  const drawing = drawn.then(() => task.progress('Reading titles and notes…', 1))
 
   const failure = (await Promise.allSettled([drawing, reading])).find(
     (outcome) => outcome.status === 'rejected',

@@ -37,6 +37,7 @@ export function SlideThumbnail({ slide, size: box = size.thumbnail, bare }: Prop
           alt=""
           source={picture.uri}
           contentFit="cover"
+          loading="eager"
           style={[styles.page, frameSize(box, source.size.width / source.size.height)]}
         />
       ) : (

@@ -1,6 +1,20 @@
 // Turns a drawn page into JPEGs.
 import { JPEG_QUALITY } from '@/lib/pictures/plan'
 
+const MOST_GARBAGE_BYTES = 2_000_000
+let garbageBytes = 0
+
+/**
+ * The browser keeps a blob's bytes until it is collected, and the collector does not see their size.
+ * It does see a large buffer, which takes no memory as long as it is not touched.
+ */
+function noteGarbage({ size }: Blob): void {
+  garbageBytes += size
+  if (garbageBytes < MOST_GARBAGE_BYTES) return
+  garbageBytes = 0
+  void new ArrayBuffer(2 ** 28)
+}
+
 function createContext(): OffscreenCanvasRenderingContext2D {
   // The pixels go straight to the encoder, so a trip to the GPU would only cost time.
   return new OffscreenCanvas(1, 1).getContext('2d', { alpha: false, willReadFrequently: true })!
@@ -16,22 +30,21 @@ function resize(
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height })
 }
 
-async function toJpeg({
-  canvas,
-}: OffscreenCanvasRenderingContext2D): Promise<Uint8Array<ArrayBuffer>> {
+async function toJpeg({ canvas }: OffscreenCanvasRenderingContext2D): Promise<ArrayBuffer> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
-  return new Uint8Array(await blob.arrayBuffer())
+  noteGarbage(blob)
+  return blob.arrayBuffer()
 }
 
 /** The pixels are copied before this returns. */
-export function encodePage(pixels: ImageData): Promise<Uint8Array<ArrayBuffer>> {
+export function encodePage(pixels: ImageData): Promise<ArrayBuffer> {
   resize(page, pixels.width, pixels.height)
   page.putImageData(pixels, 0, 0)
   return toJpeg(page)
 }
 
 /** A smaller copy of the page that was encoded last. */
-export function encodeThumbnail(width: number): Promise<Uint8Array<ArrayBuffer>> {
+export function encodeThumbnail(width: number): Promise<ArrayBuffer> {
   const height = Math.max(1, Math.round((page.canvas.height * width) / page.canvas.width))
   resize(small, width, height)
   small.imageSmoothingQuality = 'medium'

@@ -1,19 +1,26 @@
 // The PDF worker: answers the app's requests, with at most one file open.
-import { isStorageFull } from '@/lib/errors'
 import { PAGE_SIDE } from '@/lib/pictures/plan'
-import type { PageRequest, PdfFile, Reply, Request } from '@/platform/documents/protocol'
+import type {
+  Answers,
+  Jpeg,
+  PageRequest,
+  PdfFile,
+  Reply,
+  Request,
+} from '@/platform/documents/protocol'
 import { DocumentError } from '@/platform/documents/types'
-import type { Size } from '@/types/geometry'
 import { measurePages, openPdf, type OpenPdf } from './document'
 import { drawPage } from './draw'
 import { encodePage, encodeThumbnail } from './encode'
 import { supplyFonts } from './fonts'
 import { startPdfium, type Pdfium } from './pdfium'
 import { rehearsalPdf } from './rehearsal'
-import { openToRead, store } from './storage'
+import { openToRead } from './storage'
 
 /** A file is opened afresh after this much of it was read, which frees what PDFium kept. */
 const KEPT_BYTES = 8_000_000
+/** A page that is drawn this fast can be drawn again, small, when a list comes to it. */
+const QUICK_MS = 50
 
 let api: Pdfium
 let current: (PdfFile & OpenPdf) | undefined
@@ -31,22 +38,30 @@ async function opened({ file, password }: PdfFile): Promise<OpenPdf> {
 
 async function rehearse(): Promise<void> {
   const pdf = openPdf(api, await rehearsalPdf())
-  await drawPage(api, pdf, { page: 1, width: PAGE_SIDE }, encodePage)
+  for (const width of [PAGE_SIDE / 4, PAGE_SIDE]) {
+    await drawPage(api, pdf, { page: 1, width }, encodePage)
+  }
   pdf.close()
 }
 
-async function render(request: PageRequest): Promise<void> {
+async function render(request: PageRequest): Promise<Jpeg[]> {
   const { target, thumbnail } = request
-  const writes = drawPage(api, await opened(request), request, (pixels) => [
-    encodePage(pixels).then((jpeg) => store(target, jpeg)),
-    thumbnail && encodeThumbnail(thumbnail.width).then((jpeg) => store(thumbnail.target, jpeg)),
-  ])
-  // Both end before a failure is told, so that neither holds its file against removal.
-  await Promise.allSettled(writes)
-  await Promise.all(writes)
+  const pdf = await opened(request)
+  const start = performance.now()
+  const [drawingMs, page] = drawPage(
+    api,
+    pdf,
+    request,
+    (pixels) => [performance.now() - start, encodePage(pixels)] as const,
+  )
+  const jpegs: Jpeg[] = [{ path: target, bytes: await page }]
+  if (thumbnail && !(thumbnail.canWait && drawingMs < QUICK_MS)) {
+    jpegs.push({ path: thumbnail.target, bytes: await encodeThumbnail(thumbnail.width) })
+  }
+  return jpegs
 }
 
-async function answer(request: Request): Promise<Size[] | void> {
+async function answer(request: Request): Promise<Answers[Request['kind']]> {
   switch (request.kind) {
     case 'start':
       api = await startPdfium(request.pdfium)
@@ -61,11 +76,19 @@ async function answer(request: Request): Promise<Size[] | void> {
   }
 }
 
-function failure(error: unknown): Reply {
-  if (error instanceof DocumentError) return { fault: error.fault }
-  return isStorageFull(error) ? { fault: 'storageFull' } : { crash: String(error) }
+const failure = (error: unknown): Reply =>
+  error instanceof DocumentError ? { fault: error.fault } : { crash: String(error) }
+
+async function reply(request: Request): Promise<void> {
+  try {
+    const value = await answer(request)
+    const jpegs = request.kind === 'render' ? (value as Jpeg[]) : []
+    self.postMessage({ value } satisfies Reply, { transfer: jpegs.map(({ bytes }) => bytes) })
+  } catch (error) {
+    self.postMessage(failure(error))
+  }
 }
 
-self.onmessage = async ({ data }: MessageEvent<Request>) => {
-  self.postMessage(await answer(data).then((pages) => ({ pages: pages ?? [] }), failure))
-}
+let last = Promise.resolve()
+
+self.onmessage = ({ data }: MessageEvent<Request>) => void (last = last.then(() => reply(data)))

@@ -3,7 +3,7 @@
 import { encodePage } from './encode'
 import type { ReadableFile } from './storage'
 
-const SIDE = 640
+const SIDE = 320
 
 const CONTENT = `
   q 400 0 0 300 20 20 cm /Photo Do Q  q 400 0 0 300 300 120 cm /Overlay Do Q
