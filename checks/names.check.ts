@@ -77,9 +77,9 @@ test('Android’s web view guard has the name, props and events that TypeScript 
   const source = kotlin.find((text) => text.includes('class WebViewGuardModule')) ?? ''
   expect(captures(source, /\bName\("(\w+)"/g)).toEqual(captures(declared, /View<\w+>\('(\w+)'/g))
   expect(captures(source, /Prop\("(\w+)"/g)).toEqual(captures(declared, /^ {2}(\w+):/gm))
-  for (const pattern of [/Events\("(\w+)"/g, /val (\w+) by EventDispatcher/g]) {
-    expect(captures(source, pattern)).toEqual(captures(declared, /^ {2}(on\w+)\(/gm))
-  }
+  const events = captures(declared, /^ {2}(on\w+)\(/gm)
+  expect(captures(/Events\((.*)\)/.exec(source)?.[1] ?? '', /"(\w+)"/g)).toEqual(events)
+  expect(captures(source, /val (\w+) by EventDispatcher/g)).toEqual(events)
 })
 
 test('no two modules share an event, since iOS would send it to both', () => {

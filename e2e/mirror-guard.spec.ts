@@ -89,7 +89,7 @@ test('a picture or a style that a tap adds is asked for in the presenter’s nam
     '/by-background': noting('image/svg+xml', picture),
     '/by-style': noting('text/css', 'button { color: rgb(0, 0, 255) }'),
     '/': `${VOTE}${VIDEO}<script>
-      document.cookie = 'session=1'
+      document.cookie = 'session=1; SameSite=None; Secure'
       vote.onclick = () => {
         vote.style.background = 'url(/by-background)'
         vote.insertAdjacentHTML('afterend', '<img src="/by-picture"><link rel="stylesheet" href="/by-style">')

@@ -3,7 +3,7 @@ import { WebViewGuard } from '@modules/podium'
 import pageScript from '@script/page'
 import replicaScript from '@script/replica'
 import { useImperativeHandle, useLayoutEffect, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { WebView } from 'react-native-webview'
 import { useStore } from 'zustand'
 import { PHONE_GLOBAL, type Greeting } from '@/lib/web/wire'
@@ -21,7 +21,8 @@ function runOnce(script: string, greeting: Greeting): string {
 
 export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
   const { viewport, scale, interactive } = props
-  const [{ boot, source }] = useState(props)
+  const [{ boot, source, follower = false }] = useState(props)
+  const [isApart, setApart] = useState(false)
   const [view] = useState(() => new PhoneView(props))
   const { attachNative, attachWrapper, events } = view
   const { key, uri, loads, shown } = useStore(view.mounting)
@@ -36,6 +37,9 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
   const isReplica = 'script' in source
   const greeting = { boot, interactive, scale, width: viewport.width }
   const script = runOnce(isReplica ? replicaScript : pageScript, greeting)
+  // Naming the default method on every other load makes a repeated address a new source.
+  const address = { uri, method: loads % 2 ? undefined : 'GET' }
+  const waits = follower && WebViewGuard && !isApart
   return (
     <View
       ref={attachWrapper}
@@ -54,8 +58,10 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
           ref={attachNative}
           {...PHONE_SETTINGS}
           {...events}
-          // Naming the default method on every other load makes a repeated address a new source.
-          source={isReplica ? EMPTY_DOCUMENT : { uri, method: loads % 2 ? undefined : 'GET' }}
+          source={isReplica ? EMPTY_DOCUMENT : waits ? undefined : address}
+          // On Android this would wipe the leader's cookies, so there the guard keeps a view apart.
+          incognito={follower && Platform.OS === 'ios'}
+          thirdPartyCookiesEnabled={!isReplica}
           // The replica needs its document's head and body, which are not there at the start.
           injectedJavaScriptBeforeContentLoaded={isReplica ? undefined : script}
           injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
@@ -67,6 +73,8 @@ export function WebSurface({ ref, ...props }: WebSurfaceProps): ReactElement {
           key={`guard ${key}`}
           // The browser's error page is left to the later runs, which have a document to remove.
           script={`if (location.protocol !== 'chrome-error:') { ${script} }`}
+          apart={follower}
+          onApart={() => setApart(true)}
           onDownload={events.onFileDownload}
         />
       )}

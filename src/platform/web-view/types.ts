@@ -53,7 +53,7 @@ export interface WebSurfaceProps {
   boot: string
   /** False for a view that nobody touches: it takes no focus and opens no dialog or download. */
   interactive: boolean
-  /** True for a second view of a page: it goes only where `load` sends it, and on the desktop stores no cookie. */
+  /** True for a second view of a page: it goes only where `load` sends it, and sets none of the first's cookies. */
   follower?: boolean
   /**
    * Untrusted: a page can post any string. `frame` is the sender's path of indexes in

@@ -1,6 +1,7 @@
 import { webViews } from '@phone/stand-ins/web-view'
 import { act, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
+import { Platform } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
 import { CARRIED, encodeOwn, PHONE_GLOBAL } from '@/lib/web/wire'
 import { fileAt, files } from '@/platform/files'
@@ -183,6 +184,17 @@ test('a follower goes only where it is sent', async () => {
   expect(mayLoad({ url: `${URL}next`, isTopFrame: true })).toBe(false)
   await act(async () => view.load(`${URL}next`))
   expect(mayLoad({ url: `${URL}redirected`, isTopFrame: true })).toBe(true)
+})
+
+test('a follower loads nothing until its cookies are its own', async () => {
+  await mount({ follower: true, interactive: false })
+  expect(webViews[0].props.incognito).toBe(Platform.OS === 'ios')
+  if (Platform.OS === 'android') {
+    const guard = screen.getByTestId('web-view-guard', { includeHiddenElements: true }).props
+    expect([guard.apart, webViews[0].props.source]).toEqual([true, undefined])
+    await act(async () => guard.onApart())
+  }
+  expect(webViews[0].props.source.uri).toBe(URL)
 })
 
 test('loading the first address again changes the source', async () => {

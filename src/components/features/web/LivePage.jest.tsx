@@ -46,6 +46,9 @@ async function loadedShow() {
   await reportIn('leader', { type: 'hello', seed: 7 }, { type: 'ready' })
   await navigate(viewFor('leader'), ADDRESS, false)
   await say('replica', { type: 'painted' })
+  for (const guard of screen.queryAllByTestId('web-view-guard', { includeHiddenElements: true })) {
+    if (guard.props.apart) await act(async () => guard.props.onApart())
+  }
   return screen
 }
 

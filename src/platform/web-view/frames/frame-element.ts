@@ -32,6 +32,8 @@ export function addFrame(
   element.title = 'Web page'
   element.sandbox.value = SANDBOX
   element.allow = ALLOWED.map((feature) => `${feature} *`).join('; ')
+  // The app's own documents fetch a page's files with no cookie, and keep none.
+  element.toggleAttribute('credentialless', src.startsWith('data:'))
   element.style.cssText = STYLE
   element.onload = listeners.onLoad
   element.src = src
