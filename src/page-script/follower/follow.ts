@@ -9,7 +9,7 @@ import { seedRandom } from '@/page-script/common/random'
 import { paintable } from '@/page-script/common/time'
 import { shareAlarm } from './alarm'
 import { awaitAnswers } from './answers'
-import { keepMute, pretendPointerCapture, stayPut } from './manners'
+import { hideEmptyFrames, keepMute, pretendPointerCapture, stayPut } from './manners'
 import { guardNetwork } from './network'
 import { watchPending } from './pending'
 import { keepStoragePrivate } from './storage'
@@ -33,6 +33,7 @@ export function follow(
   function refused(): void {
     if (!stopped) line.send({ type: 'unsafe' })
     stopped = true
+    hideEmptyFrames()
   }
   // On Android the page's scripts may have run already, and started a worker that no guard reaches.
   if (document.scripts.length > 0) refused()

@@ -1,6 +1,6 @@
 // Keeps the follower silent and on its page, and lets it take replayed pointers for real ones.
 import { isWebAddress, withoutFragment } from '@/lib/web/address'
-import { listen } from '@/page-script/common/roots'
+import { findAll, listen } from '@/page-script/common/roots'
 import { wrap } from '@/page-script/common/wrap'
 
 /** The leader is the view that is heard. */
@@ -51,6 +51,14 @@ export function stayPut(refused: () => void): void {
   // Only the presenter can answer these, and this view would go on as if they had cancelled.
   for (const name of ['open', 'confirm', 'prompt'] as const)
     wrap(window, name, () => refused() ?? null)
+}
+
+/** A frame that the seal refuses gets an error page, sooner than the app can take the view away. */
+export function hideEmptyFrames(): void {
+  for (const { contentDocument, src, style } of findAll<HTMLIFrameElement>('iframe, frame')) {
+    const empty = !contentDocument || (src && contentDocument.URL === 'about:blank')
+    if (empty) style.setProperty('visibility', 'hidden', 'important')
+  }
 }
 
 /** The browser refuses to capture a pointer that is not real. The leader has aimed its events already. */

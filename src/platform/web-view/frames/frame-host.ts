@@ -153,6 +153,8 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
   }
 
   ended(documentId: string): void {
+    // A follower never moves on, and must be gone before the browser paints its crash.
+    if (this.props.follower && !this.expecting) return this.fail('crashed')
     // A document that navigated is soon followed by another. One that crashed is not, nor one that
     // went to an address that is no web page, such as `about:blank`.
     const wait = this.location.loading ? SUCCESSOR_MS.loading : SUCCESSOR_MS.idle
