@@ -1,4 +1,5 @@
 // Saves where a show has got to, so that it can be resumed after the app is killed.
+// A rehearsal saves only the talk's length: the real show starts as if it had never been.
 import type { Repository } from '@/data/types'
 import { currentSlide } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
@@ -31,9 +32,9 @@ export function createProgressSaver(repository: Repository): ProgressSaver {
     timer = undefined
     const playingId = show.videoState === 'playing' && !includePlaying && currentSlide(show).id
     const positions = Object.entries(show.videoPositions).filter(
-      ([id, seconds]) => id !== playingId && isNew(id, seconds),
+      ([id, seconds]) => !show.rehearsal && id !== playingId && isNew(id, seconds),
     )
-    const moved = isNew('lastSlideIndex', show.index)
+    const moved = !show.rehearsal && isNew('lastSlideIndex', show.index)
     const timed = isNew('talkMinutes', show.talkMinutes ?? 0)
     if (!moved && !timed && positions.length === 0) return
 
@@ -41,7 +42,7 @@ export function createProgressSaver(repository: Repository): ProgressSaver {
     await repository
       .transaction(async ({ presentations, slides }) => {
         await presentations.update(presentationId, {
-          lastSlideIndex,
+          ...(moved && { lastSlideIndex }),
           ...(timed && { talkMinutes }),
         })
         for (const [id, lastPositionSec] of positions) {

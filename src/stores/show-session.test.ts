@@ -86,6 +86,21 @@ test('each move, the talk length and a left video’s position are saved during 
   expect(video).toMatchObject({ lastPositionSec: 12, autoplay: true })
 })
 
+test('a rehearsal keeps the talk length, but not its slide or how far a video got', async () => {
+  const slides = [videoSlide('a', { autoplay: true }), imageSlide('b'), imageSlide('c')]
+  const { session, repository, id, show } = await present(slides, { rehearsal: true })
+  await repository.presentations.update(id, { lastSlideIndex: 2 })
+  session.dispatch({ action: 'videoTime', id: currentId(show), seconds: 12 })
+  session.dispatch({ action: 'next' })
+  session.dispatch({ action: 'talkLength', minutes: 20 })
+  await session.end()
+  expect(await repository.presentations.get(id)).toMatchObject({
+    lastSlideIndex: 2,
+    talkMinutes: 20,
+  })
+  expect((await repository.slides.list(id))[0].video.lastPositionSec).toBe(0)
+})
+
 test('ending the show saves the position of the video that was playing', async () => {
   const { session, repository, id, show } = await present([videoSlide('a', { autoplay: true })])
   session.dispatch({ action: 'videoTime', id: currentId(show), seconds: 3 })
