@@ -20,10 +20,12 @@ import {
 import { importFile } from './driver/import'
 import { launchApp } from './driver/launch'
 import { makePdf } from './driver/make-pdf'
+import { endShow, rehearse } from './driver/show'
 import {
   BLANK_PAGE,
   fillDisk,
   freeDisk,
+  hasReserve,
   killAndRestart,
   killMidCommit,
   storedNames,
@@ -99,6 +101,7 @@ test('on a full disk each write says so, and typed text is saved once there is r
   const { phone } = app
   const alert = (text: RegExp) => phone.getByRole('alert').filter({ hasText: text })
   await deckOfThree(phone)
+  await expect.poll(() => hasReserve(phone)).toBe(true)
   await fillDisk(phone)
   await slideMenu(phone, 1, 'Move down')
   await expect(alert(/not moved.*storage is full/)).toBeVisible()
@@ -108,10 +111,24 @@ test('on a full disk each write says so, and typed text is saved once there is r
   await notes(phone).fill('Worth keeping')
   await expect(alert(/^Not saved yet.*storage is full/)).toBeVisible()
   await goBack(phone)
+
+  await test.step('the reserve did not help, so the text is kept in use and closing asks', async () => {
+    expect(await hasReserve(phone)).toBe(false)
+    await expect(alert(/lost if you close the app/)).toBeVisible()
+    const question = phone.waitForEvent('dialog')
+    await phone.close({ runBeforeUnload: true })
+    await (await question).dismiss()
+    await rehearse(phone)
+    await expect(phone.getByRole('region', { name: 'Notes' })).toHaveText('Worth keeping')
+    await endShow(phone)
+    await button(phone, 'Dismiss').click()
+  })
+
   await openSlide(phone, 1)
   await expect(notes(phone)).toHaveValue('Worth keeping')
   await freeDisk(phone)
   await expect(alert(/^Not saved yet/)).toBeHidden()
+  await expect(phone.getByText('Your text is saved.')).toBeVisible()
   await goBack(phone)
   await goBack(phone)
 

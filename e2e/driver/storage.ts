@@ -60,6 +60,14 @@ export const fillDisk = (phone: Page, count = 0): Promise<void> =>
 export const cutWriteShort = (phone: Page): Promise<void> =>
   spoilWrites(phone, 0, `if (${GROWS}) { left = Infinity; return 0 }`)
 
+export function hasReserve(phone: Page): Promise<boolean> {
+  return phone.evaluate(async () => {
+    const root = await navigator.storage.getDirectory()
+    const file = await root.getFileHandle('reserve').catch(() => null)
+    return file !== null && (await file.getFile()).size > 0
+  })
+}
+
 export const freeDisk = (phone: Page): Promise<void> => spoilWrites(phone, Infinity, '')
 
 /** Ends the app's process with no warning, and starts the app again in `app.phone`. */

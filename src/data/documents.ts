@@ -21,5 +21,9 @@ export function documentTable({ sql, newId }: TableContext): DocumentTable {
     setStatus: (id, status) => updateRow(sql, 'documents', ['status'], id, { status }),
 
     unfinished: () => sql.all("SELECT * FROM documents WHERE status = 'importing'"),
+
+    removeFailed: () =>
+      sql.exec(`DELETE FROM documents
+        WHERE status = 'failed' AND NOT EXISTS (SELECT 1 FROM slides WHERE docId = documents.id)`),
   }
 }

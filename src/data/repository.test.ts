@@ -123,6 +123,23 @@ test('a document goes with its last slide', async () => {
   expect(await repo.documents.get(docId)).toBeNull()
 })
 
+test('only the documents that failed are cleared', async () => {
+  const { repo } = await deck()
+  const record = {
+    originalName: 'a.key',
+    kind: 'key',
+    pageCount: 0,
+    errorMessage: null,
+    path: null,
+  }
+  const ids = await Promise.all(
+    ['failed', 'importing', 'ready'].map((status) => repo.documents.add({ ...record, status })),
+  )
+  await repo.documents.removeFailed()
+  const left = await Promise.all(ids.map((id) => repo.documents.get(id)))
+  expect(left.map((document) => document?.status)).toEqual([undefined, 'importing', 'ready'])
+})
+
 test('a failed transaction changes nothing and spoils no other that overlaps it', async () => {
   const { repo, presentationId, unused, ids } = await deck(image('a'))
   const failing = repo.transaction(async ({ slides }) => {

@@ -61,6 +61,8 @@ export interface DocumentTable {
   setStatus(id: string, status: ImportedDocument['status']): Promise<void>
   /** Those whose status is still `importing`. */
   unfinished(): Promise<ImportedDocument[]>
+  /** Those that failed have no slides to go with. */
+  removeFailed(): Promise<void>
 }
 
 export interface BookmarkTable {

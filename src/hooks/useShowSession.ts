@@ -5,6 +5,7 @@ import { repository } from '@/data/repository'
 import { describeError } from '@/lib/errors'
 import { makeRoomForShow } from '@/stores/pictures'
 import { dispatch, endShow, startShow, useShow } from '@/stores/show'
+import { withDrafts } from '@/stores/slide-drafts'
 import type { StackRoutes } from '@/types/routes'
 import { useScreenAwake } from './useScreenAwake'
 
@@ -27,7 +28,8 @@ export function useShowSession(route: StackRoutes['Present']): string | null {
 
   useEffect(() => {
     if (!deck?.presentation || deck.slides.length === 0) return
-    const { presentation, slides } = deck
+    const { presentation } = deck
+    const slides = withDrafts(deck.slides)
     if (useShow.getState().show) dispatch({ action: 'slides', slides })
     else startShow({ presentation, slides, index, rehearsal: rehearse, at: Date.now() })
   }, [deck, index, rehearse])

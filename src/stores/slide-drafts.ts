@@ -2,9 +2,11 @@
 import { create } from 'zustand'
 import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
-import { describeError } from '@/lib/errors'
+import { spendReserve } from '@/data/reserve'
+import { describeError, isStorageFull } from '@/lib/errors'
+import { askBeforeClosing } from '@/platform/closing'
 import type { Slide } from '@/types/deck'
-import { reportFailure } from './toasts'
+import { showToast } from './toasts'
 
 type Draft = Partial<Pick<Slide, 'title' | 'notes'>>
 
@@ -16,8 +18,12 @@ interface Drafts {
 }
 
 const RETRY_MS = 2000
+const NEARLY_FULL = 'The device’s storage is nearly full. Free some space soon.'
+const AT_RISK = 'Your text is not saved yet, and is lost if you close the app.'
 
 export const useSlideDrafts = create<Drafts>(() => ({ unsaved: {}, failure: null }))
+
+askBeforeClosing(() => useSlideDrafts.getState().failure !== null)
 
 let saving = false
 
@@ -25,10 +31,19 @@ async function save(id: string, draft: Draft): Promise<void> {
   await repository.slides.update(id, draft)
   // The field falls back on this as the draft goes, before the slide has been read again.
   queryClient.setQueryData<Slide | null>(['slide', id], (slide) => slide && { ...slide, ...draft })
+  if (useSlideDrafts.getState().failure) showToast('Your text is saved.')
   useSlideDrafts.setState(({ unsaved }) => ({
     unsaved: Object.fromEntries(Object.entries(unsaved).filter(([, newest]) => newest !== draft)),
     failure: null,
   }))
+}
+
+async function prepareRetry(error: unknown): Promise<void> {
+  if (isStorageFull(error) && (await spendReserve())) return showToast(NEARLY_FULL, 'error')
+  const failure = describeError(error)
+  if (!useSlideDrafts.getState().failure) showToast(`${AT_RISK} ${failure}`, 'lasting')
+  useSlideDrafts.setState({ failure })
+  await new Promise((resolve) => setTimeout(resolve, RETRY_MS))
 }
 
 /** One write at a time and no delay: keys pressed meanwhile go together in the next. */
@@ -37,15 +52,15 @@ async function saveAll(): Promise<void> {
   for (;;) {
     const [next] = Object.entries(useSlideDrafts.getState().unsaved)
     if (!next) break
-    try {
-      await save(...next)
-    } catch (error) {
-      if (!useSlideDrafts.getState().failure) reportFailure('Your text is not saved yet')(error)
-      useSlideDrafts.setState({ failure: describeError(error) })
-      await new Promise((resolve) => setTimeout(resolve, RETRY_MS))
-    }
+    await save(...next).catch(prepareRetry)
   }
   saving = false
+}
+
+/** The slides with the text that could not be saved yet. */
+export function withDrafts(slides: readonly Slide[]): Slide[] {
+  const { unsaved } = useSlideDrafts.getState()
+  return slides.map((slide) => (unsaved[slide.id] ? { ...slide, ...unsaved[slide.id] } : slide))
 }
 
 export function editSlideText(id: string, edit: Draft): void {

@@ -3,6 +3,7 @@ import { create } from 'zustand'
 import { libraryQuery } from '@/data/queries'
 import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
+import { keepReserve } from '@/data/reserve'
 import { sweepStrayFiles } from '@/data/stored-files'
 import { describeError } from '@/lib/errors'
 import { becomeOnlyInstance } from '@/platform/instance'
@@ -34,8 +35,12 @@ export async function startUp(): Promise<void> {
   useStartup.setState({ status: 'ready' })
   resumeReading().catch(reportFailure('A PDF’s titles and notes were not read'))
   setTimeout(() => {
-    Promise.all([sweepStrayFiles(repository), picker.sweep()]).catch(
-      reportFailure('Unused files were not cleared'),
-    )
+    void Promise.all([
+      sweepStrayFiles(repository),
+      picker.sweep(),
+      repository.documents.removeFailed(),
+    ])
+      .catch(reportFailure('Unused files were not cleared'))
+      .then(keepReserve)
   }, SWEEP_DELAY_MS)
 }

@@ -4,7 +4,8 @@ import { describeError } from '@/lib/errors'
 
 export interface Toast {
   text: string
-  tone: 'info' | 'error'
+  /** `lasting` is an error that stays until it is dismissed. */
+  tone: 'info' | 'error' | 'lasting'
 }
 
 export const useToast = create(() => ({ toast: null as Toast | null, errorsHeld: false }))

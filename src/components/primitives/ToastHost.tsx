@@ -12,22 +12,23 @@ const SHOWN_MS = { info: 4000, error: 12_000 }
 
 export function ToastHost(): ReactElement | null {
   const toast = useToast((state) =>
-    state.errorsHeld && state.toast?.tone === 'error' ? null : state.toast,
+    state.errorsHeld && state.toast?.tone !== 'info' ? null : state.toast,
   )
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
     if (!toast) return
     AccessibilityInfo.announceForAccessibility(toast.text)
+    if (toast.tone === 'lasting') return
     const timer = setTimeout(dismissToast, SHOWN_MS[toast.tone])
     return () => clearTimeout(timer)
   }, [toast])
 
   if (!toast) return null
-  const failed = toast.tone === 'error'
+  const failed = toast.tone !== 'info'
   return (
     <PaletteContext value={palettes.ink}>
-      <View style={[styles.dock, { top: insets.top + size.target + space.small }]}>
+      <View style={[styles.dock, { top: insets.top + size.target + space.gutter }]}>
         <View style={styles.toast}>
           <Glyph
             name={failed ? 'alert-circle' : 'info'}
