@@ -39,12 +39,13 @@ export function PictureContent(props: ContentProps & { source: PictureSource }):
     [ready, failed, onStatus],
   )
 
+  const pixelWidth = size.width * role.pixelRatio * (role.pinch ?? 1)
   return (
     <>
       {whole.picture && (
         <StageImage
           picture={whole.picture}
-          pixelWidth={size.width * role.pixelRatio}
+          pixelWidth={pixelWidth}
           style={[size, uri === loadedUri && styles.paper]}
           onLoad={() => setLoadedUri(uri)}
           onError={() => setBrokenUri(uri)}
@@ -54,7 +55,7 @@ export function PictureContent(props: ContentProps & { source: PictureSource }):
         <StageImage
           key={detail.uri}
           picture={detail}
-          pixelWidth={detail.region.w * size.width * role.pixelRatio}
+          pixelWidth={detail.region.w * pixelWidth}
           style={boxStyle(detail.region, size)}
           onLoad={() => setDetailDone(true)}
           onError={() => setDetailDone(true)}

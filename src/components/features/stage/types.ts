@@ -21,6 +21,8 @@ export interface StageRole {
   isLive: boolean
   /** Screen pixels per unit of size. */
   pixelRatio: number
+  /** How many times a pinch enlarges the whole stage, rounded up. */
+  pinch?: number
   /** Only the stage that leads web pages is told their addresses. */
   addressOf?: (pageId: string) => PageAddress | undefined
   onReport?: (report: StageReport) => void
