@@ -125,7 +125,7 @@ test('the jump grid is private, End asks first, and a killed app offers to resum
     await phone.keyboard.press('g')
     await expect(button(phone, 'Go to slide 75: Page 75')).toBeInViewport()
     await expect(button(phone, 'Go to slide 30: Page 30')).toHaveCount(0)
-    await phone.getByRole('textbox', { name: 'Find a slide' }).fill('7')
+    await phone.keyboard.type('7')
     await phone.keyboard.press('Enter')
     await expect(position(phone)).toHaveText('7 / 80')
 

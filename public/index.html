@@ -38,6 +38,10 @@
           touch-action: auto !important;
         }
       }
+      /* Each paragraph takes its own direction, as it does on a phone. */
+      #root [role='region'] [dir='auto'] {
+        unicode-bidi: plaintext;
+      }
       /* Notes grow with their text, as they do on a phone. */
       #root textarea {
         field-sizing: content;

@@ -38,7 +38,8 @@ export function usePicture(
   const last = useRef({ sourceKey, wantKey, changedAt: 0 })
 
   const load = useEffectEvent(async (signal: AbortSignal) => {
-    if (!source) return
+    // A change of urgency asks nothing more of a picture that is already here.
+    if (!source || (outcome.wantKey === wantKey && !outcome.error)) return
     try {
       const picture = await loadPicture(source, want, { urgency, signal })
       if (!signal.aborted) setOutcome({ sourceKey, wantKey, picture, error: null })

@@ -19,7 +19,7 @@ import { dispatch } from '@/stores/show'
 function onKey(press: KeyPress): void {
   const action = keyAction(press)
   if (isShowAction(action)) dispatch(keyEvent(action, press.key, Date.now()))
-  if (action === 'slides') togglePanel('slides')
+  if (action === 'slides') togglePanel('slides', { byKey: true })
   if (action === 'tools') toggleTools()
   if (action === 'laser') toggleLaser()
   if (action === 'close') {

@@ -7,6 +7,8 @@ export type Panel = 'tools' | 'slides' | 'timer' | 'end' | 'keypad'
 
 interface ConsoleState {
   panel: Panel | null
+  /** A key opened the panel, so the keys that follow are meant for its field. */
+  byKey: boolean
   /** The next drag on the slide draws a highlight. */
   drawing: boolean
   /** The page gets every key but those that work in a text field, as a map or a player needs. */
@@ -19,6 +21,7 @@ interface ConsoleState {
 
 export const useConsole = create<ConsoleState>(() => ({
   panel: null,
+  byKey: false,
   drawing: false,
   keysToPage: false,
   bar: false,
@@ -29,8 +32,8 @@ export function closePanel(): void {
   useConsole.setState({ panel: null })
 }
 
-export function togglePanel(wanted: Panel): void {
-  useConsole.setState(({ panel }) => ({ panel: panel === wanted ? null : wanted }))
+export function togglePanel(wanted: Panel, { byKey = false } = {}): void {
+  useConsole.setState(({ panel }) => ({ panel: panel === wanted ? null : wanted, byKey }))
 }
 
 export function stopDrawing(): void {

@@ -91,6 +91,8 @@ export const size = {
   sheet: 480,
   /** The width of a centred paragraph. */
   measure: 260,
+  /** A long name is cut here, so that the controls after it stay in sight. */
+  chip: 144,
   mark: 28,
   formatPicture: { width: 256, height: 160 },
 } as const

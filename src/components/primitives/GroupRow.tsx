@@ -10,6 +10,8 @@ export interface GroupRowProps extends Omit<TappableProps, 'children'> {
   label: string
   icon?: GlyphName
   detail?: string
+  /** Beside the label, or under it where both do not fit. */
+  tag?: ReactNode
   /** A button shows a chevron unless this is given. It must not be a control of its own. */
   end?: ReactNode
 }
@@ -18,6 +20,7 @@ export function GroupRow({
   label,
   icon,
   detail,
+  tag,
   end,
   style,
   ...press
@@ -31,7 +34,12 @@ export function GroupRow({
         </View>
       )}
       <View style={styles.words}>
-        <Type look="strong">{label}</Type>
+        <View style={styles.heading}>
+          <Type look="strong" style={styles.label}>
+            {label}
+          </Type>
+          {tag}
+        </View>
         {detail && (
           <Type look="small" tone="textSoft" numberOfLines={3}>
             {detail}
@@ -65,5 +73,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.box,
   },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.small,
+  },
+  label: { flexShrink: 1 },
   words: { flex: 1, gap: space.hair },
 })

@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { size, space } from '@/tokens/theme'
-import { Type } from './Type'
+import { BarText, Type } from './Type'
 
 interface Props {
   title: string
@@ -12,19 +12,27 @@ interface Props {
 
 export function ListHeading({ title, detail, children }: Props): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <Type role="heading" aria-level={2} look="subtitle" numberOfLines={1} style={styles.title}>
-          {title}
-        </Type>
-        {detail && (
-          <Type look="label" tone="textSoft" numberOfLines={1}>
-            {detail}
+    <BarText>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Type
+            role="heading"
+            aria-level={2}
+            look="subtitle"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
           </Type>
-        )}
+          {detail && (
+            <Type look="label" tone="textSoft" numberOfLines={1}>
+              {detail}
+            </Type>
+          )}
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </BarText>
   )
 }
 

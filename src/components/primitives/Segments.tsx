@@ -60,7 +60,7 @@ export function Segments<Value>({
 
 const styles = StyleSheet.create({
   field: { gap: space.small },
-  track: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.box },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: radius.box },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

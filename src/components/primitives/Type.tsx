@@ -1,7 +1,15 @@
 // Text in one of the theme's styles and colours.
-import type { ReactElement } from 'react'
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
 import { Text, type TextProps } from 'react-native'
 import { typeStyles, usePalette, type Palette } from '@/tokens/theme'
+
+const MOST_SCALE_IN_BARS = 1.3
+const MostScale = createContext<number | undefined>(undefined)
+
+/** For bars that share a screen and cannot scroll: their words grow only a little with the system's. */
+export function BarText({ children }: { children: ReactNode }): ReactElement {
+  return <MostScale value={MOST_SCALE_IN_BARS}>{children}</MostScale>
+}
 
 interface Props extends TextProps {
   look?: keyof typeof typeStyles
@@ -10,5 +18,12 @@ interface Props extends TextProps {
 
 export function Type({ look = 'plain', tone = 'text', style, ...rest }: Props): ReactElement {
   const palette = usePalette()
-  return <Text {...rest} style={[typeStyles[look], { color: palette[tone] }, style]} />
+  const mostScale = useContext(MostScale)
+  return (
+    <Text
+      maxFontSizeMultiplier={mostScale}
+      {...rest}
+      style={[typeStyles[look], { color: palette[tone] }, style]}
+    />
+  )
 }

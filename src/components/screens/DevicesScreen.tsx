@@ -28,13 +28,13 @@ export function DevicesScreen(): ReactElement {
           label="Keyboard or clicker"
           icon="command"
           detail={keyboard ? undefined : 'Pair it in the system’s settings, then press a key'}
-          end={status(keyboard)}
+          tag={status(keyboard)}
         />
         <GroupRow
           label="Gesture controller"
           icon="mouse-pointer"
           detail="Any device that pairs as a mouse. In a show, switch on Controller."
-          end={status(controller.connected)}
+          tag={status(controller.connected)}
         />
       </Group>
       <Group label="Test pad">

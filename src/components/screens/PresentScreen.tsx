@@ -1,10 +1,11 @@
 // A running show, in the colours of a dark room.
 import { StatusBar } from 'expo-status-bar'
-import { memo, useDeferredValue, useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/primitives/Action'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { ShowConsole } from '@/components/sections/ShowConsole'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useShowSession } from '@/hooks/useShowSession'
 import { useShow } from '@/stores/show'
 import { output, PaletteContext, palettes } from '@/tokens/theme'
@@ -15,10 +16,10 @@ const Console = memo(ShowConsole)
 
 export function PresentScreen({ route, navigation }: ScreenProps<'Present'>): ReactElement {
   const problem = useShowSession(route.params)
-  // The stages follow the show themselves, and paint a move before the controls catch up.
+  // The audience's stage follows the show itself, and paints a move before the console catches up.
   const latest = useShow((store) => store.show)
-  const deferred = useDeferredValue(latest)
-  const show = latest && deferred && latest.index !== deferred.index ? deferred : latest
+  const late = useAfterPaint(latest)
+  const show = latest && late && latest.index !== late.index ? late : latest
   // Measured, since with a display connected iOS may give that display's size as the window's.
   const [screen, setScreen] = useState<Size>()
   return (

@@ -70,7 +70,12 @@ export function PresenterView({ show, layout, safe, onEnd }: Props): ReactElemen
       {layout.slideBar.h > 0 && <SlideBar show={show} style={placed(layout.slideBar)} />}
       <ToolRow show={show} style={placed(layout.tools)} />
       <Transport show={show} style={placed(layout.transport)} />
-      <FloatingPreview home={layout.preview} bounds={safe} startsCollapsed={layout.cramped} />
+      <FloatingPreview
+        show={show}
+        home={layout.preview}
+        bounds={safe}
+        startsCollapsed={layout.cramped}
+      />
     </>
   )
 }

@@ -32,7 +32,7 @@ export function PresetList({ slide }: { slide: Slide }): ReactElement {
           key={id}
           {...KINDS[kind]}
           label={name}
-          end={id === slide.activePresetId ? <Tag accent label="On entry" /> : undefined}
+          tag={id === slide.activePresetId ? <Tag accent label="On entry" /> : undefined}
           onPress={() => edit(kind, id)}
         />
       ))}

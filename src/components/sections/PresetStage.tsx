@@ -11,7 +11,7 @@ import { frameSize } from '@/lib/geometry/frame'
 import { placeSlide } from '@/lib/geometry/placement'
 import { nest } from '@/lib/geometry/rect'
 import { dialogs } from '@/platform/dialog'
-import { space } from '@/tokens/theme'
+import { size, space } from '@/tokens/theme'
 import type { Presentation, Slide } from '@/types/deck'
 
 const VIEWS = [
@@ -31,9 +31,11 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
   const { kind, rect, lock, aspect, source, dimOpacity } = draft
   const [view, setView] = useState<'adjust' | 'result'>('adjust')
   const [width, setWidth] = useState(0)
-  const frame = frameSize({ width, height: useWindowDimensions().height * MOST_HEIGHT }, aspect)
+  const { height } = useWindowDimensions()
+  const frame = frameSize({ width, height: height * MOST_HEIGHT }, aspect)
   const { content } = placeSlide(source, { aspect, fitMode: 'fit' })
   const { pageId, problem } = useSlideProblem(slide)
+  const short = height <= size.shortScreen
   const cropped = view === 'result' && kind === 'crop'
 
   return (
@@ -62,10 +64,18 @@ export function PresetStage({ slide, deck, draft }: Props): ReactElement {
         </View>
       )}
       {problem}
-      <Type role="status" tone={draft.faults.rect ? 'accentStrong' : 'textSoft'}>
-        {draft.faults.rect ?? hint(view, rect !== null)}
-      </Type>
-      <Segments bare label="View" options={VIEWS} value={view} onChange={setView} />
+      <View style={short ? styles.row : styles.column}>
+        <Type
+          role="status"
+          tone={draft.faults.rect ? 'accentStrong' : 'textSoft'}
+          style={short && styles.half}
+        >
+          {draft.faults.rect ?? hint(view, rect !== null)}
+        </Type>
+        <View style={short && styles.half}>
+          <Segments bare label="View" options={VIEWS} value={view} onChange={setView} />
+        </View>
+      </View>
     </View>
   )
 }
@@ -79,5 +89,7 @@ function hint(view: 'adjust' | 'result', drawn: boolean): string {
 
 const styles = StyleSheet.create({
   column: { gap: space.medium },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  half: { flex: 1 },
   frame: { alignSelf: 'center' },
 })

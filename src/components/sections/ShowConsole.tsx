@@ -9,6 +9,7 @@ import { hasSlideBar } from '@/components/features/console/SlideBar'
 import { TimerSheet } from '@/components/features/console/TimerSheet'
 import { TouchStage } from '@/components/features/console/TouchStage'
 import { ConfirmSheet } from '@/components/primitives/ConfirmSheet'
+import { BarText } from '@/components/primitives/Type'
 import { useGestureController } from '@/hooks/useGestureController'
 import { useGuardedExit } from '@/hooks/useGuardedExit'
 import { useShowKeys } from '@/hooks/useShowKeys'
@@ -60,11 +61,13 @@ export function ShowConsole({ show, screen }: { show: Show; screen: Size }): Rea
         {...(panel === 'slides' && dialogs.unreachable)}
       >
         <TouchStage show={show} box={stage} />
-        {single ? (
-          <SingleScreen show={show} safe={safe} onEnd={onEnd} />
-        ) : (
-          <PresenterView show={show} layout={{ ...layout, stage }} safe={safe} onEnd={onEnd} />
-        )}
+        <BarText>
+          {single ? (
+            <SingleScreen show={show} safe={safe} onEnd={onEnd} />
+          ) : (
+            <PresenterView show={show} layout={{ ...layout, stage }} safe={safe} onEnd={onEnd} />
+          )}
+        </BarText>
       </View>
       {keypad && <Keypad pageId={pageId} />}
       {panel === 'slides' && (

@@ -64,7 +64,7 @@ export function SingleScreen({ show, safe, onEnd }: Props): ReactElement {
       {bar && !panel && (
         <Frosted onPointerMove={onMouseMove}>
           <View style={styles.row}>
-            <OpenOutputButton style={styles.grow} />
+            <OpenOutputButton style={[styles.grow, styles.shrink]} />
             <Action label="Tools" onPress={toggleTools} style={styles.grow} />
             <GlyphAction label="Hide" icon="x" onPress={hideBar} />
           </View>
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   },
   forReaders: { position: 'absolute', top: 0, width: size.target, height: size.target },
   row: { flexDirection: 'row', gap: space.tight },
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.small },
+  grow: { flexGrow: 1, paddingHorizontal: space.small },
+  shrink: { flexShrink: 1 },
   hint: { textAlign: 'center' },
 })

@@ -42,7 +42,7 @@ export function TestPad(): ReactElement {
 
   return (
     <View testID="test-pad" style={styles.pad}>
-      <Type role="status" tone="textSoft">
+      <Type role="status" tone="textSoft" style={styles.words}>
         {last}
       </Type>
       {dot && (
@@ -61,11 +61,13 @@ export function TestPad(): ReactElement {
 
 const styles = StyleSheet.create({
   pad: {
-    height: 3 * space.page,
+    padding: space.medium,
+    minHeight: 3 * space.page,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  words: { textAlign: 'center' },
   dot: {
     position: 'absolute',
     width: space.gutter,

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { intersect } from '@/lib/geometry/rect'
+import { space, typeStyles } from '@/tokens/theme'
 import { above, consoleLayout } from './layout'
 
 const screen = fc
@@ -29,6 +30,11 @@ test('on any screen the parts are in sight, apart and large enough for a thumb',
     }),
     { numRuns: 2000 },
   )
+})
+
+test.each([16 / 9, 4 / 3])('an upright tablet has room for six lines of notes', (shape) => {
+  const { notes } = consoleLayout({ x: 0, y: 24, w: 820, h: 1136 }, shape, true)
+  expect(notes.h).toBeGreaterThanOrEqual(6 * typeStyles.notes.lineHeight + 2 * space.medium)
 })
 
 test('no control moves from one slide to the next', async () => {

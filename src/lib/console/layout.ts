@@ -70,7 +70,9 @@ const atEndOf = (row: Rect, { width, height }: Size): Rect => ({
 const beside = (row: Rect, preview: number): Rect => ({ ...row, w: row.w - preview - GAP })
 
 function portrait(area: Rect, aspect: number, bar: number): ConsoleLayout {
-  const tile = halfTile(area.w, aspect)
+  const half = halfTile(area.w, aspect)
+  // On a tablet, tiles of their full height would leave the notes two lines.
+  const tile = { ...half, height: Math.min(half.height, area.h * 0.18) }
   const stage = Math.min(area.w / aspect, area.h * 0.38)
   const room = area.h - HEADER - LEAST_NOTES - size.target - TOOLS - 6 * GAP
   const cramped = room < stage + tile.height + TRANSPORT.roomy
@@ -112,7 +114,6 @@ function landscape(area: Rect, aspect: number): ConsoleLayout {
 
 function wide(area: Rect, aspect: number, bar: number): ConsoleLayout {
   const tools = TOOLS + GAP
-
   const height = (area.h - HEADER - tools - TRANSPORT.roomy - 4 * GAP) / 2
   const tile = tileIn({ width: area.w * 0.38, height }, aspect)
   const [left, right] = columns(area, area.w - GAP - Math.max(320, tile.width))

@@ -7,7 +7,7 @@ import { Type } from '@/components/primitives/Type'
 import { showMode } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dispatch } from '@/stores/show'
-import { space } from '@/tokens/theme'
+import { size, space } from '@/tokens/theme'
 import { TalkTimer } from './TalkTimer'
 
 const MODE_NAMES = { dual: 'On air', rehearsal: 'Rehearsal', single: 'One screen' }
@@ -57,5 +57,5 @@ export function ConsoleHeader({ show, style, onEnd, children }: Props): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1, alignItems: 'flex-end', gap: space.hair },
-  end: { marginLeft: space.medium, paddingHorizontal: space.medium },
+  end: { minWidth: size.target, marginLeft: space.small, paddingHorizontal: space.small },
 })

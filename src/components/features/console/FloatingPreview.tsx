@@ -8,12 +8,13 @@ import { Glyph } from '@/components/primitives/Glyph'
 import { Tappable } from '@/components/primitives/Tappable'
 import { Type } from '@/components/primitives/Type'
 import { CAPTION } from '@/lib/console/layout'
+import type { Show } from '@/lib/show/types'
 import { dialogs } from '@/platform/dialog'
 import { radius, size, space, usePalette } from '@/tokens/theme'
 import type { Point, Rect } from '@/types/geometry'
-import { MOST_TEXT_SCALE } from './ToolButton'
 
 interface Props {
+  show: Show
   /** Its size when open, and where it starts. */
   home: Rect
   /** It cannot be dragged out of here. */
@@ -21,14 +22,11 @@ interface Props {
   startsCollapsed: boolean
 }
 
-export function FloatingPreview({ home, bounds, startsCollapsed }: Props): ReactElement {
+export function FloatingPreview({ show, home, bounds, startsCollapsed }: Props): ReactElement {
   const palette = usePalette()
   const [chosen, setChosen] = useState<boolean>()
   const collapsed = chosen ?? startsCollapsed
-  const stage = useMemo(
-    () => <ShowStage view="preview" size={{ width: home.w, height: home.h - CAPTION }} />,
-    [home.w, home.h],
-  )
+  const stage = useMemo(() => ({ width: home.w, height: home.h - CAPTION }), [home.w, home.h])
   const [width, height] = collapsed ? [size.target, size.target] : [home.w, home.h]
   // It folds into its top right corner, so the button stays under the finger.
   const start = { x: home.x + home.w - width, y: home.y }
@@ -80,15 +78,14 @@ export function FloatingPreview({ home, bounds, startsCollapsed }: Props): React
         >
           {!collapsed && (
             <>
-              <Type
-                look="label"
-                tone="textSoft"
-                maxFontSizeMultiplier={MOST_TEXT_SCALE}
-                style={styles.caption}
-              >
-                Projector
-              </Type>
-              <View {...dialogs.unreachable}>{stage}</View>
+              <View style={styles.caption}>
+                <Type look="label" tone="textSoft">
+                  Projector
+                </Type>
+              </View>
+              <View {...dialogs.unreachable}>
+                <ShowStage show={show} view="preview" size={stage} />
+              </View>
             </>
           )}
           <View style={[styles.edge, { borderColor: palette.lineStrong }]} />
@@ -119,5 +116,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   inCaption: { paddingBottom: size.target - CAPTION, paddingLeft: space.gutter },
-  caption: { height: CAPTION, lineHeight: CAPTION, paddingLeft: space.small },
+  caption: { height: CAPTION, justifyContent: 'center', paddingLeft: space.small },
 })

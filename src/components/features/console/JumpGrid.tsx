@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/primitives/EmptyState'
 import { Field } from '@/components/primitives/Field'
 import { GlyphAction } from '@/components/primitives/GlyphAction'
 import { findSlides } from '@/lib/console/find-slides'
-import { closePanel } from '@/stores/console'
+import { closePanel, useConsole } from '@/stores/console'
 import { dispatch } from '@/stores/show'
 import { space } from '@/tokens/theme'
 import type { Slide } from '@/types/deck'
@@ -29,6 +29,7 @@ function jump(index: number | undefined): void {
 export const JumpGrid = memo(function JumpGrid(props: Props): ReactElement {
   const { slides, current, width, aspect } = props
   const [search, setSearch] = useState('')
+  const byKey = useConsole((state) => state.byKey)
   const found = useMemo(() => findSlides(slides, search), [slides, search])
   const columns = Math.max(
     2,
@@ -45,6 +46,7 @@ export const JumpGrid = memo(function JumpGrid(props: Props): ReactElement {
             label="Find a slide"
             placeholder="Slide number or title"
             enterKeyHint="go"
+            autoFocus={byKey}
             autoCorrect={false}
             value={search}
             onChangeText={setSearch}
@@ -80,7 +82,8 @@ export const JumpGrid = memo(function JumpGrid(props: Props): ReactElement {
           initialScrollIndex={search ? 0 : Math.max(0, Math.floor(current / columns) - 1)}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          // The desktop takes the first scroll, to the slide on stage, for a drag too.
+          keyboardDismissMode={byKey ? 'none' : 'on-drag'}
         />
       )}
     </View>

@@ -11,7 +11,6 @@ import { frameSize } from '@/lib/geometry/frame'
 import { radius, size, space, usePalette } from '@/tokens/theme'
 import type { Slide } from '@/types/deck'
 import { StillPicture } from './StillPicture'
-import { MOST_TEXT_SCALE } from './ToolButton'
 
 interface Props {
   slide: Slide | null
@@ -33,15 +32,10 @@ export const NextSlide = memo(function NextSlide(props: Props): ReactElement {
       style={[styles.card, low && styles.low, { width, height, backgroundColor: palette.raised }]}
     >
       <View style={low ? styles.beside : styles.caption}>
-        <Type look="label" tone="textSoft" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        <Type look="label" tone="textSoft">
           Up next
         </Type>
-        <Type
-          look={low ? 'strong' : 'small'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MOST_TEXT_SCALE}
-          style={!low && styles.title}
-        >
+        <Type look={low ? 'strong' : 'small'} numberOfLines={1} style={!low && styles.title}>
           {slide ? slideName(slide) : 'End of the deck'}
         </Type>
       </View>

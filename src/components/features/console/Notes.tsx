@@ -1,23 +1,22 @@
 // The notes of the slide on stage. They scroll apart from the rest, by hand or at reading pace.
 import { memo, useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { GlyphAction } from '@/components/primitives/GlyphAction'
 import { Type } from '@/components/primitives/Type'
 import { notesPicture } from '@/lib/deck/picture'
 import { useConsole } from '@/stores/console'
-import { radius, size, space, typeStyles, usePalette } from '@/tokens/theme'
+import { radius, space, typeStyles, usePalette } from '@/tokens/theme'
 import type { Slide } from '@/types/deck'
+import { NOTES_SCALES, NotesButtons } from './NotesButtons'
 import { StillPicture } from './StillPicture'
 
-const SCALES = [1, 1.2, 1.5, 1.8, 2.2]
 /** About 150 words a minute, in characters a second. */
 const READING_PACE = 15
 const ROLL_STEP_MS = 50
+const NO_LIMIT = 0
 
 export const Notes = memo(function Notes({ slide }: { slide: Slide }): ReactElement {
   const palette = usePalette()
-  const step = useConsole((state) => state.notesStep)
-  const scale = SCALES[step] ?? 1
+  const scale = useConsole((state) => NOTES_SCALES[state.notesStep] ?? 1)
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
   const offset = useRef(0)
   const [box, setBox] = useState({ width: 0, height: 0 })
@@ -71,35 +70,22 @@ export const Notes = memo(function Notes({ slide }: { slide: Slide }): ReactElem
           </ScrollView>
         )}
         {text !== '' && (
-          <Type look="notes" style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}>
+          <Type
+            look="notes"
+            maxFontSizeMultiplier={NO_LIMIT}
+            style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
+          >
             {text}
           </Type>
         )}
         {!text && !picture && <Type tone="textSoft">No notes for this slide</Type>}
       </ScrollView>
       {(text !== '' || picture) && (
-        <View>
-          <GlyphAction
-            label="Larger notes"
-            icon="plus"
-            disabled={step === SCALES.length - 1}
-            onPress={() => useConsole.setState({ notesStep: step + 1 })}
-          />
-          <GlyphAction
-            label="Smaller notes"
-            icon="minus"
-            disabled={step === 0}
-            onPress={() => useConsole.setState({ notesStep: step - 1 })}
-          />
-          {text !== '' && overflow > 1 && box.height >= 3 * size.target && (
-            <GlyphAction
-              label={rolling ? 'Stop scrolling notes' : 'Scroll notes at reading pace'}
-              icon="chevrons-down"
-              active={rolling}
-              onPress={() => setRolling(!rolling)}
-            />
-          )}
-        </View>
+        <NotesButtons
+          height={box.height}
+          rolling={text !== '' && overflow > 1 ? rolling : null}
+          onRoll={setRolling}
+        />
       )}
     </View>
   )

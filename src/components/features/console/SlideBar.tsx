@@ -7,7 +7,7 @@ import { slideName } from '@/lib/deck/words'
 import { currentPageId, currentSlide } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dispatch } from '@/stores/show'
-import { space } from '@/tokens/theme'
+import { size, space } from '@/tokens/theme'
 import { PageControls } from './PageControls'
 import { ToolButton } from './ToolButton'
 
@@ -22,17 +22,19 @@ function VideoControls({ show }: { show: Show }): ReactElement {
   return (
     <>
       <ToolButton
+        tile
         label={playing ? 'Pause' : 'Play'}
         icon={playing ? 'pause' : 'play'}
         onPress={() => dispatch({ action: playing ? 'pause' : 'play' })}
         style={styles.play}
       />
       <ToolButton
+        tile
         label="Restart"
         icon="skip-back"
         onPress={() => dispatch({ action: 'restart' })}
       />
-      <ToolButton label="Stop" icon="square" onPress={() => dispatch({ action: 'stop' })} />
+      <ToolButton tile label="Stop" icon="square" onPress={() => dispatch({ action: 'stop' })} />
       <Type look="figure" tone="textSoft" style={styles.words}>
         {clockText(show.videoPositions[id] ?? video?.lastPositionSec ?? 0)}
       </Type>
@@ -50,7 +52,6 @@ export function SlideBar({ show, style }: Pick<ViewProps, 'style'> & { show: Sho
       role="toolbar"
       aria-label="This slide"
       keyboardShouldPersistTaps="always"
-
       style={style}
       contentContainerStyle={styles.row}
     >
@@ -86,6 +87,6 @@ export function SlideBar({ show, style }: Pick<ViewProps, 'style'> & { show: Sho
 const styles = StyleSheet.create({
   row: { flexGrow: 1, alignItems: 'center', gap: space.tight },
   // As wide for either word, so that its neighbours hold still.
-  play: { minWidth: 2 * space.page },
+  play: { flexBasis: size.target },
   words: { paddingHorizontal: space.tight },
 })

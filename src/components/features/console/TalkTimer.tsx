@@ -56,5 +56,5 @@ export function TalkTimer({ show }: { show: Show }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  timer: { minHeight: size.target, justifyContent: 'center', paddingLeft: space.tight },
+  timer: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.tight },
 })

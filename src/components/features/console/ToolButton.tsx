@@ -6,9 +6,6 @@ import { Tappable, type TappableProps } from '@/components/primitives/Tappable'
 import { Type } from '@/components/primitives/Type'
 import { radius, size, space, usePalette } from '@/tokens/theme'
 
-/** The console's rows have fixed heights, so their words grow only this much with the system's. */
-export const MOST_TEXT_SCALE = 1.3
-
 interface Props extends Omit<TappableProps, 'children'> {
   label: string
   icon: GlyphName
@@ -31,13 +28,7 @@ export function ToolButton({ label, icon, on, tile, style, ...rest }: Props): Re
       style={[styles.button, tile ? styles.tile : styles.chip, surface, style]}
     >
       <Glyph name={icon} size={tile ? 20 : 16} tone={tone} />
-      <Type
-        look={tile ? 'small' : 'strong'}
-        tone={tone}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MOST_TEXT_SCALE}
-        style={styles.label}
-      >
+      <Type look={tile ? 'small' : 'strong'} tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Type>
     </Tappable>
@@ -57,7 +48,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     gap: space.small,
-    maxWidth: size.measure,
+    maxWidth: size.chip,
     paddingHorizontal: space.medium,
   },
   label: { flexShrink: 1 },

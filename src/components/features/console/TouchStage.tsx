@@ -28,7 +28,6 @@ export function TouchStage({ show, box }: Props): ReactElement {
   const single = showMode(show) === 'single'
   const drawing = useConsole((state) => state.drawing)
   const area = useMemo(() => ({ width: box.w, height: box.h }), [box.w, box.h])
-  const stage = useMemo(() => <ShowStage view="phone" size={area} />, [area])
 
   // The presenter's zoom is of one slide in one layout.
   const subject = `${currentId(show)} ${box.w} ${box.h}`
@@ -67,7 +66,7 @@ export function TouchStage({ show, box }: Props): ReactElement {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <View collapsable={false} style={[styles.zoomed, area, { transform }]}>
-            {stage}
+            <ShowStage show={show} view="phone" size={area} pinch={Math.ceil(view.scale)} />
           </View>
           {show.laserOn && <LaserSurface frame={frame} twoFingers={twoFingers} />}
           {drawing && <HighlightSurface frame={frame} twoFingers={twoFingers} show={show} />}

@@ -8,7 +8,6 @@ import { nextSlide } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dispatch } from '@/stores/show'
 import { radius, space, usePalette } from '@/tokens/theme'
-import { MOST_TEXT_SCALE } from './ToolButton'
 
 export function Transport({
   show,
@@ -31,7 +30,7 @@ export function Transport({
         ]}
       >
         <Glyph name="chevron-left" size={24} tone={backTone} />
-        <Type look="subtitle" tone={backTone} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        <Type look="subtitle" tone={backTone}>
           Prev
         </Type>
       </Tappable>
@@ -45,11 +44,7 @@ export function Transport({
           { backgroundColor: more ? palette.panelStrong : palette.raised },
         ]}
       >
-        <Type
-          look="subtitle"
-          tone={more ? 'text' : 'textSoft'}
-          maxFontSizeMultiplier={MOST_TEXT_SCALE}
-        >
+        <Type look="subtitle" tone={more ? 'text' : 'textSoft'}>
           Next
         </Type>
         <Glyph name="chevron-right" size={24} tone={more ? 'accent' : 'textFaint'} />

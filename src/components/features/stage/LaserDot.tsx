@@ -1,5 +1,5 @@
 // The laser: red in a white ring in a dark ring, so that it shows on any ground, red included.
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { laserPoint } from '@/stores/laser'
@@ -9,7 +9,7 @@ import type { Size } from '@/types/geometry'
 const SHARE_OF_HEIGHT = 0.032
 const SMALLEST = 8
 
-export function LaserDot({ frame }: { frame: Size }): ReactElement {
+export const LaserDot = memo(function LaserDot({ frame }: { frame: Size }): ReactElement {
   const { width, height } = frame
   const side = Math.max(SMALLEST, height * SHARE_OF_HEIGHT)
   const position = useAnimatedStyle(() => {
@@ -30,7 +30,7 @@ export function LaserDot({ frame }: { frame: Size }): ReactElement {
       <View style={[styles.dot, { borderWidth: side / 9 }]} />
     </Animated.View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   rim: {

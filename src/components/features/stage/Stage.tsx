@@ -1,14 +1,7 @@
 // The one stage: it draws a slide in a frame, for the output, the phone, the preview and the tools.
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react'
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { frameSize } from '@/lib/geometry/frame'
 import { output } from '@/tokens/theme'
 import type { Size } from '@/types/geometry'
@@ -31,7 +24,7 @@ interface Props {
 export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): ReactElement {
   const { current, aspect, fitMode, blank } = state
   // A move paints first. Only then are the new neighbours mounted and the old ones dropped.
-  const settled = useDeferredValue(state)
+  const settled = useAfterPaint(state)
   const [statuses, setStatuses] = useState<ReadonlyMap<string, LayerStatus>>(new Map())
   const covered = blank && !seeThroughBlank
   const status = current.content.kind === 'placeholder' ? 'failed' : statuses.get(current.id)
