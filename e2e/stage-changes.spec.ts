@@ -7,8 +7,17 @@ import {
   colourOnPhone,
   colourPage,
 } from './driver/colour-slides'
-import { button, createDeck, setNotes } from './driver/deck'
-import { colourOn, coloursIn, plugDisplay, recordFrames, unplug } from './driver/output'
+import { button, createDeck, goBack, openSlide, setNotes } from './driver/deck'
+import {
+  colourAt,
+  colourName,
+  colourOn,
+  coloursIn,
+  plugDisplay,
+  recordFrames,
+  unplug,
+} from './driver/output'
+import { addPreset } from './driver/presets'
 import { expectMode, position, present } from './driver/show'
 import { addWebSlide } from './driver/web'
 import { expect, test } from './fixtures'
@@ -79,6 +88,32 @@ test('every frame across every kind of slide change is one whole slide', async (
   const changes = seen().filter((name, i, all) => name !== 'placeholder' && name !== all[i - 1])
   expect(changes.slice(changes[0] === 'red' ? 1 : 0)).toEqual(steps.map(([, colour]) => colour))
   expect(await output.locator('body').innerText()).toBe('')
+})
+
+test('a web slide’s crop goes off in one step, with no half-drawn page between', async ({
+  app: { phone },
+  serve,
+}) => {
+  const corner = '<div style="width: 50vw; height: 50vh; background: lime"></div>'
+  const site = await serve({ '/': colourPage('blue', corner) })
+  await createDeck(phone)
+  await addWebSlide(phone, site.url)
+  await openSlide(phone, 1)
+  await addPreset(phone, { kind: 'crop', rect: { x: 0, y: 0, w: 0.4, h: 0.4 }, onEntry: true })
+  await goBack(phone)
+  await present(phone)
+  const output = await plugDisplay(phone, SMALL)
+  await expect.poll(() => colourOn(output)).toBe('lime')
+  // So that the still outlasts the drawing on a machine of any speed.
+  await output.addStyleTag({ content: '::view-transition-group(root) { animation-duration: 2s }' })
+
+  const film = await recordFrames(output)
+  const farCorner = () => [
+    ...new Set(film.frames.map((frame) => colourName(colourAt(frame, 0.9, 0.9)))),
+  ]
+  await expect.poll(farCorner).toEqual(['lime'])
+  await button(phone, 'Crop 1').click()
+  await expect.poll(farCorner).toEqual(['lime', 'blue'])
 })
 
 test('a late or failed page is the placeholder on the output, and Retry brings it back', async ({

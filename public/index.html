@@ -46,6 +46,20 @@
       #root textarea {
         field-sizing: content;
       }
+      /* The still that hides a web page while it draws a wider crop. */
+      ::view-transition {
+        pointer-events: none;
+      }
+      ::view-transition-group(root) {
+        animation-duration: 150ms;
+      }
+      ::view-transition-old(root) {
+        z-index: 1;
+      }
+      ::view-transition-old(root),
+      ::view-transition-new(root) {
+        animation: none;
+      }
       /* Inset, so that no scrolling parent cuts it off; two-tone, so that it shows on any button. */
       #root :focus-visible:not([role='dialog']) {
         outline: 2px solid #d92e3a;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { frameSize, outputAspect, webViewport } from './frame'
-import { placeSlide, toFrame, toSource } from './placement'
+import { placeSlide, toFrame, toSource, uncovers } from './placement'
 import { boxStyle, nest, relativeTo, WHOLE } from './rect'
 
 const FULL_HD = { width: 1920, height: 1080 }
@@ -110,4 +110,14 @@ test('pages are laid out 1280 wide at the output’s aspect', () => {
   expect(['16:9', '16:10', '4:3'].map((format) => webViewport(outputAspect(format, null)))).toEqual(
     [720, 800, 960].map((height) => ({ width: 1280, height })),
   )
+})
+
+test('a wider or another crop uncovers the source; a closer one or a notch of zoom does not', () => {
+  const at = (framing) => placeSlide(FULL_HD, { aspect: 16 / 9, fitMode: 'fit', ...framing })
+  const [left, right] = [0, 0.5].map((x) => at({ crop: { x, y: 0, w: 0.5, h: 0.5 } }))
+  const zoomed = (scale) => at({ zoom: { scale, x: 0, y: 0 } })
+  expect([uncovers(left, at()), uncovers(left, right), uncovers(zoomed(4), at())]).not.toContain(
+    false,
+  )
+  expect([uncovers(at(), left), uncovers(zoomed(1.25), at())]).not.toContain(true)
 })

@@ -43,6 +43,15 @@ export function placeSlide(source: Size, { aspect, fitMode, crop, zoom }: Framin
   return { content, window, visible: relativeTo(window, content) }
 }
 
+/** Of the part in sight, on each side: how far beyond it a browser has drawn a page. */
+const DRAWN_MARGIN = 0.28
+
+/** Whether `after` shows a part of the source that is well outside what `before` does. */
+export function uncovers(before: SlidePlacement, after: SlidePlacement): boolean {
+  const { x, y, w, h } = relativeTo(after.visible, before.visible)
+  return Math.max(-x, -y, x + w - 1, y + h - 1) > DRAWN_MARGIN
+}
+
 /** The point of the source under a point of the frame. Null on the black around it. */
 export function toSource({ content, window }: SlidePlacement, point: Point): Point | null {
   if (!contains(window, point)) return null

@@ -7,6 +7,8 @@ import type { ViewStyle } from 'react-native'
 export interface Standby {
   shown: ViewStyle
   waiting: ViewStyle
+  /** Runs `change` behind a still of the view's window that stays a moment. Null on phones. */
+  freeze: ((view: unknown, change: () => void) => void) | null
 }
 
 export const UNSEEN_OPACITY = 0.0015

@@ -1,5 +1,13 @@
 // One slide on the stage, in sight or waiting: its content, cut to its crop, under its highlight.
-import { memo, useCallback, useLayoutEffect, type ReactElement } from 'react'
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import { placeSlide } from '@/lib/geometry/placement'
 import { boxStyle, relativeTo } from '@/lib/geometry/rect'
@@ -14,6 +22,7 @@ import { PageContent } from './PageContent'
 import { PictureContent } from './PictureContent'
 import { Placeholder } from './Placeholder'
 import type { ContentProps, LayerStatus, StageRole } from './types'
+import { useCoveredPlacement } from './useCoveredPlacement'
 import { VideoContent } from './VideoContent'
 
 interface Props {
@@ -43,7 +52,17 @@ function contentView(content: Content, aspect: number, props: ContentProps): Rea
 export const StageLayer = memo(function StageLayer(props: Props): ReactElement {
   const { layer, frame, aspect, fitMode, visible, active, role, onStatus: onLayerStatus } = props
   const { id, content, crop, zoom, highlight } = layer
-  const placement = placeSlide(contentSize(content, aspect), { aspect, fitMode, crop, zoom })
+  const view = useRef<ComponentRef<typeof View>>(null)
+  const { width, height } = contentSize(content, aspect)
+  const wanted = useMemo(
+    () => placeSlide({ width, height }, { aspect, fitMode, crop, zoom }),
+    [width, height, aspect, fitMode, crop, zoom],
+  )
+  const placement = useCoveredPlacement(
+    wanted,
+    visible && role.isLive && content.kind === 'page',
+    view,
+  )
   const window = boxStyle(placement.window, frame)
   const box = boxStyle(relativeTo(placement.content, placement.window), window)
   const size = { width: box.width, height: box.height }
@@ -56,6 +75,7 @@ export const StageLayer = memo(function StageLayer(props: Props): ReactElement {
 
   return (
     <View
+      ref={view}
       aria-hidden={!visible}
       style={[window, styles.window, visible ? styles.shown : styles.waiting]}
     >
