@@ -21,10 +21,14 @@ const IMPORTERS: Record<SlideFileKind, Importer> = {
   video: importVideo,
 }
 
+/** The engines start while the user is still choosing. */
+function warmUp(): void {
+  documents.warm()
+  warmTool('pdf-reader')
+}
+
 export function addFiles(kind: SlideFileKind, placement: Placement): void {
-  // The engines start while the user is still choosing.
-  if (kind === 'pdf') documents.warm()
-  if (kind === 'pdf' && !documents.takesEveryCore) warmTool('pdf-reader')
+  if (kind === 'pdf') warmUp()
   picker
     .pick(kind, { multiple: true })
     .then((picked) => queueImports(picked, IMPORTERS[kind], placement))
@@ -33,8 +37,7 @@ export function addFiles(kind: SlideFileKind, placement: Placement): void {
 
 /** Picks the revision of the PDF behind `slide` and starts on it. False when none was picked. */
 export async function replacePdf(slide: Slide): Promise<boolean> {
-  documents.warm()
-  warmTool('pdf-reader')
+  warmUp()
   const picked = await picker.pick('pdf')
   queueImports(picked, replacePdfOf(slide), { presentationId: slide.presentationId })
   return picked.length > 0
