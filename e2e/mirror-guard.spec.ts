@@ -1,4 +1,6 @@
-// What the follower of a video or WebGL page may never do, though it loads as freely as the leader.
+// What a follower may never do, even on a video or WebGL page, which it loads as freely as the leader.
+import { once } from 'node:events'
+import { Server } from 'ws'
 import { film } from './driver/film'
 import {
   clickInPage,
@@ -10,7 +12,7 @@ import {
   presentPages,
   readOutput,
 } from './driver/mirror'
-import { reply } from './driver/site'
+import { reply, times } from './driver/site'
 import { expect, test } from './fixtures'
 
 const VOTE = '<button id="vote" style="font-size: 40px">Vote</button><br>'
@@ -147,6 +149,38 @@ test("a frame that the follower makes is no way into the leader's storage", asyn
   const leader = await frameOf(pageView(phone, 'leader'))
   const counts = async () => [localStorage.length, (await indexedDB.databases()).length]
   expect(await leader.evaluate(counts)).toEqual([1, 1])
+})
+
+test("the follower's socket sets no cookie", async ({ app: { phone, context }, serve }) => {
+  const sockets = new Server({ host: '127.0.0.1', port: 0 })
+  await once(sockets, 'listening')
+  let handshakes = 0
+  sockets.on('headers', (headers) =>
+    headers.push(`Set-Cookie: socket=${++handshakes}; SameSite=None; Secure`),
+  )
+  const page = `<script>
+    new WebSocket('ws://127.0.0.1:${sockets.address().port}').onopen = () => (document.title = 'Open')</script>`
+  const site = await serve({ '/': page })
+  const output = await presentPages(phone, site.url)
+  const live = await frameOf(liveView(output))
+  await expect.poll(() => live.title()).toBe('Open')
+  sockets.close()
+  expect(await context.cookies()).toMatchObject([{ value: '1' }])
+})
+
+test("a page whose response clears the site's storage is loaded once", async ({
+  app: { phone },
+  serve,
+}) => {
+  const page = `${VIDEO}<script>localStorage.draft ??= performance.timeOrigin</script>`
+  const site = await serve({
+    '/film.webm': film(),
+    '/': reply('text/html', page, { 'clear-site-data': '"storage"' }),
+  })
+  await playOn(await presentPages(phone, site.url))
+  const leader = await frameOf(pageView(phone, 'leader'))
+  expect(await leader.evaluate(() => localStorage.draft - performance.timeOrigin)).toBe(0)
+  expect(times(site, 'GET /')).toBe(1)
 })
 
 test("a WebGL page stays live on the leader's answers, until it shows something else", async ({

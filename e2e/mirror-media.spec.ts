@@ -118,6 +118,23 @@ test('a display plugged in during a fed video joins it, and follows it back', as
   expect(repeated(site)).toEqual([])
 })
 
+test('a player that is emptied and fed again shows nothing, and then the new film', async ({
+  app: { phone },
+  serve,
+}) => {
+  const site = await serve(
+    videoSite(`window.feed = async () => { ${FEEDS.segments} }; await feed()`),
+  )
+  const output = await presentPages(phone, `${site.url}/watch`)
+  const video = pageView(phone, 'leader').contentFrame().locator('video')
+  await expectOutputText(output, 'Fetched')
+  await playsAndSeeks(phone, output, 'stream')
+  await video.evaluate((film) => (film.removeAttribute('src'), film.load()))
+  await expect.poll(() => colourOn(output)).toBe('white')
+  await video.evaluate(() => window.feed())
+  await playsAndSeeks(phone, output, 'stream')
+})
+
 test('a video from another origin plays live, and in the stream after a link', async ({
   app: { phone },
   serve,

@@ -21,7 +21,7 @@ export interface StreamEvent {
 interface Changes {
   node?: StreamNode
   adds?: { node?: StreamNode }[]
-  texts?: { value: string | null }[]
+  texts?: { id: number; value: string | null }[]
   attributes?: { id: number; attributes: Attributes }[]
 }
 
@@ -41,18 +41,21 @@ export function eachNodeIn(event: StreamEvent, visit: (node: StreamNode) => void
 /** A password that happens to be a word in one of these would break the page's look. */
 const STRUCTURAL = /^(_cssText|class|id|style|type|rel)$/
 
-/** Passes all that the event could show, or hold in its markup, through `filter`. */
-export function redactEvent(event: StreamEvent, filter: (text: string) => string): void {
+/** Passes all that the event could show, or hold in its markup, through `filter`. `id` is a text node's. */
+export function redactEvent(
+  event: StreamEvent,
+  filter: (text: string, id?: number) => string,
+): void {
   function redactAttributes(attributes: Attributes = {}): void {
     for (const [name, value] of Object.entries(attributes)) {
       if (typeof value === 'string' && !STRUCTURAL.test(name)) attributes[name] = filter(value)
     }
   }
   eachNodeIn(event, (node) => {
-    node.textContent &&= filter(node.textContent)
+    node.textContent &&= filter(node.textContent, node.id)
     redactAttributes(node.attributes)
   })
   const { texts = [], attributes = [] } = changesOf(event)
-  for (const text of texts) text.value &&= filter(text.value)
+  for (const text of texts) text.value &&= filter(text.value, text.id)
   for (const change of attributes) redactAttributes(change.attributes)
 }

@@ -20,6 +20,7 @@ export function markSelectors(css: string): string {
   // No script defines a replica's custom elements, and pages hide those that are not.
   return marked
     .replace(/(?<!\\):defined\b/g, ':is(*)')
+    .replace(/(?<!\\):state\(([\w-]+)\)/g, `[${markAttribute('state')}~="$1"]`)
     .replaceAll('[inert]', '[inert]:where(:not(dialog))')
 }
 

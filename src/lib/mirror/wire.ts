@@ -89,6 +89,7 @@ const feedStep = z.discriminatedUnion('is', [
   }),
   z.object({ is: z.literal('bytes'), dataUrl: z.string() }),
   z.object({ is: z.literal('end') }),
+  z.object({ is: z.literal('gone') }),
 ])
 
 /** One step of a streamed document. Ids are those that rrweb gave the nodes. */
@@ -98,7 +99,7 @@ export const streamPart = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('popover'), id, open: z.boolean() }),
   z.object({ kind: z.literal('scroll'), id, x: z.number(), y: z.number() }),
   z.object({ kind: z.literal('mark'), id, mark: z.enum(['hover', 'active', 'focus', 'target']) }),
-  z.object({ kind: z.literal('file'), id, url: z.string(), playback }),
+  z.object({ kind: z.literal('file'), id, url: z.string(), playback, caption: z.string() }),
   z.object({ kind: z.literal('feed'), id, step: feedStep }),
   /** `url` holds the picture's bytes, or is its address where the leader may not read them. */
   z.object({ kind: z.literal('picture'), id, url: z.string(), width: size, height: size }),

@@ -61,6 +61,8 @@ export function isFile(headers: Header[]): boolean {
   return !!type && !SHOWN_TYPES.test(type)
 }
 
+export const clearsStorage = (headers: Header[]): boolean => !!valueOf(headers, 'clear-site-data')
+
 export function withoutCookies(headers: Header[]): Header[] {
   return headers.filter(({ name }) => name.toLowerCase() !== 'set-cookie')
 }

@@ -59,9 +59,9 @@ export function writePlayback(player: HTMLMediaElement, { paused, time, rate }: 
   const lag = time - player.currentTime
   const seeks = Math.abs(lag) > (paused ? IN_STEP_SEC : SEEK_BEYOND_SEC)
   const nudge = seeks || Math.abs(lag) < IN_STEP_SEC ? 0 : Math.sign(lag) * CATCH_UP
+  if (paused) player.pause()
   if (seeks) player.currentTime = time
   player.playbackRate = rate * (1 + nudge)
-  if (paused) player.pause()
   // A refusal needs no handling: the leader repeats its state every second.
-  else if (player.paused) player.play().catch(() => null)
+  if (!paused && player.paused) player.play().catch(() => null)
 }

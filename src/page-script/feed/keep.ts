@@ -23,7 +23,8 @@ type Fed = HTMLVideoElement & { [FEED]?: Feed }
 const feeds = new WeakMap<object, Feed>()
 const addressed = new Map<string, Blob | MediaSource>()
 
-export const feedOf = (video: Fed): Feed | undefined => video[FEED] ?? attach(video)
+export const feedOf = (video: Fed): Feed | undefined =>
+  video.readyState > 0 ? (video[FEED] ?? attach(video)) : undefined
 
 function feedFor(given: Blob | MediaSource): Feed {
   if (!feeds.has(given)) {
@@ -126,6 +127,7 @@ export function keepFeeds(onChange: () => void): void {
     })
     buffer.addEventListener('updateend', onChange)
     source.addEventListener('sourceended', onChange)
+    source.addEventListener('sourceclose', () => feeds.delete(source))
     return buffer
   })
   wrap(URL, 'createObjectURL', (create, _, [given]) => {
@@ -137,7 +139,6 @@ export function keepFeeds(onChange: () => void): void {
     revoke()
     setTimeout(() => addressed.delete(url), REVOKED_FOR_MS)
   })
-  listen(['loadstart', 'loadedmetadata'], ({ target }) => {
-    if (target instanceof HTMLVideoElement && attach(target)) onChange()
-  })
+  listen(['loadstart'], ({ target }) => target instanceof HTMLVideoElement && attach(target))
+  listen(['loadedmetadata'], onChange)
 }

@@ -5,7 +5,7 @@ import { Source } from '@/page-script/common/media'
 import { nextEvent } from '@/page-script/common/time'
 
 type Opening = Extract<FeedStep, { is: 'segment' }>
-type Player = (step: FeedStep) => void | Promise<void>
+type Player = (step: Exclude<FeedStep, { is: 'gone' }>) => void | Promise<void>
 
 function playFile(video: HTMLVideoElement): Player {
   const parts: Blob[] = []
@@ -15,10 +15,20 @@ function playFile(video: HTMLVideoElement): Player {
   }
 }
 
+/** An address that the copy's own window makes is freed with the copy. */
+const addressesOf = (video: HTMLVideoElement): typeof URL => video.ownerDocument.defaultView!.URL
+
+export function unload(video: HTMLVideoElement): void {
+  addressesOf(video).revokeObjectURL(video.src)
+  video.removeAttribute('src')
+  // Setting this starts the player afresh.
+  video.srcObject = null
+}
+
 function load(video: HTMLVideoElement, given: Blob | MediaSource): void {
-  // An address that the copy's own window makes is freed with the copy.
-  const { URL } = video.ownerDocument.defaultView!
-  URL.revokeObjectURL(video.src)
+  unload(video)
+  // Pictures of the video stood in as its poster until now.
+  if (video.poster.startsWith('data:image/jpeg')) video.removeAttribute('poster')
   // A managed source opens only in a player that cannot be cast.
   const manners = { muted: true, playsInline: true, disableRemotePlayback: true, preload: 'auto' }
   Object.assign(video, manners)
@@ -26,7 +36,7 @@ function load(video: HTMLVideoElement, given: Blob | MediaSource): void {
   try {
     video.srcObject = given
   } catch {
-    video.src = URL.createObjectURL(given)
+    video.src = addressesOf(video).createObjectURL(given)
   }
 }
 
@@ -60,11 +70,19 @@ function playSegments(video: HTMLVideoElement): Player {
 const players = new WeakMap<HTMLVideoElement, { play: Player; done: Promise<void> }>()
 
 /** Steps are taken in turn. After one that fails, the rest of that feed fails too. */
-export function playFeed(video: HTMLVideoElement, step: FeedStep): Promise<void> {
+export async function playFeed(video: HTMLVideoElement, step: FeedStep): Promise<void> {
+  if (step.is === 'gone') {
+    players.delete(video)
+    return unload(video)
+  }
   if (step.is === 'segment' && step.after === 'nothing') {
     const play = step.type ? playSegments(video) : playFile(video)
     players.set(video, { play, done: Promise.resolve() })
   }
   const player = players.get(video)!
-  return (player.done = player.done.then(() => player.play(step)))
+  player.done = player.done.then(() => player.play(step))
+  // The steps that a replaced feed still had to take fail without harm.
+  await player.done.catch((error) => {
+    if (players.get(video) === player) throw error
+  })
 }

@@ -32,7 +32,7 @@ class Sender {
     readonly feed: Feed,
     private readonly video: HTMLVideoElement,
     /** False once this sender's stream is over. */
-    private readonly send: (step: FeedStep) => boolean,
+    readonly send: (step: FeedStep) => boolean,
   ) {}
 
   /** The output's player may have dropped what it played long ago. */
@@ -130,6 +130,10 @@ export function streamFeeds(recording: Recording, leader: Leader): () => void {
 
   keepFeeds(sweep)
   listen(['seeking'], ({ target }) => senders.get(target as HTMLVideoElement)?.seeked())
+  listen(['emptied'], ({ target }) => {
+    senders.get(target as HTMLVideoElement)?.send({ is: 'gone' })
+    senders.delete(target as HTMLVideoElement)
+  })
   recording.sweepOn(PLAYBACK_EVENTS, sweep)
   leader.on('audience', sweep)
   return sweep

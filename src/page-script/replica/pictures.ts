@@ -1,7 +1,8 @@
 // Fills a copy's images, canvases and videos with what the leader sends for them.
 import type { Part } from '@/lib/mirror/wire'
+import { writeCaption } from '@/page-script/common/captions'
 import { writePlayback } from '@/page-script/common/media'
-import { playFeed } from '@/page-script/feed/play'
+import { playFeed, unload } from '@/page-script/feed/play'
 
 export interface Viewing {
   /** The preview, which makes no request. */
@@ -47,10 +48,10 @@ export class Pictures {
     if (file.url && file.url !== this.files.get(video)?.url) {
       Object.assign(video, { srcObject: null, src: file.url, muted: true, playsInline: true })
     } else if (!file.url && /^https?:/.test(video.src)) {
-      video.removeAttribute('src')
-      video.load()
+      unload(video)
     }
     this.files.set(video, file)
+    writeCaption(video, file.caption)
     video.onerror = this.viewing.onStuck
     // Also under a live view, which may go at any moment.
     if (this.playsItself(video)) writePlayback(video, file.playback)

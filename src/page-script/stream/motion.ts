@@ -1,5 +1,6 @@
 // Streams canvases and videos as pictures, as often as their audience needs.
 import type { LeaderSettings } from '@/lib/mirror/wire'
+import { readCaption } from '@/page-script/common/captions'
 import { isFile, PLAYBACK_EVENTS, readPlayback } from '@/page-script/common/media'
 import { findAll, isOnScreen } from '@/page-script/common/roots'
 import { clearTimeout, now, setTimeout } from '@/page-script/common/time'
@@ -93,10 +94,13 @@ export function streamMotion(recording: Recording, leader: Leader): Sweep {
     for (const video of findAll<HTMLVideoElement>('video')) {
       const url = isFile(video) ? video.currentSrc : ''
       const playback = readPlayback(video)
-      const time = playback.paused ? playback.time : Math.floor(playback.time)
-      if (!recording.isNews(video, 'file', `${url} ${playback.paused} ${playback.rate} ${time}`))
-        continue
-      recording.send({ kind: 'file', id: recording.idOf(video)!, url, playback })
+      // Repeated every second, also at rest: WebKit can run on past where it was paused.
+      const second = playback.time && Math.floor(playback.paused ? now() / 1000 : playback.time)
+      const time = `${second} ${playback.paused && playback.time}`
+      const caption = readCaption(video)
+      const state = `${url} ${playback.paused} ${playback.rate} ${time} ${caption}`
+      if (!recording.isNews(video, 'file', state)) continue
+      recording.send({ kind: 'file', id: recording.idOf(video)!, url, playback, caption })
     }
     if (timer === undefined && !sending) void sendPictures()
   }

@@ -12,6 +12,7 @@ import type { Leader } from '@/page-script/leader/types'
 import { streamAnimations } from './animations'
 import { streamAssets } from './assets'
 import { inBatches } from './batches'
+import { exposeCustomStates } from './custom-states'
 import { streamImages } from './images'
 import { streamMotion } from './motion'
 import { Recording, type Sweep } from './recording'
@@ -75,7 +76,7 @@ export function streamDocument(
       if (node?.nodeName === 'IFRAME') added.push(node as HTMLIFrameElement)
     })
     const filter = secretFilter()
-    if (filter) redactEvent(event, filter)
+    if (filter) redactEvent(event, (text, id = -1) => filter(text, record.mirror.getNode(id)))
     recording.send({ kind: 'dom', event: { ...event } })
     added.forEach(placeFrame)
     recording.changed()
@@ -112,6 +113,7 @@ export function streamDocument(
     if (recording.run === run) recording.send({ kind: 'complete' })
   }
 
+  exposeCustomStates()
   listen(['load'], ({ target }) => {
     if ((target as Node).nodeName === 'IFRAME') placeFrame(target as HTMLIFrameElement)
   })

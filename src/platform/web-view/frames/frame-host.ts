@@ -1,7 +1,7 @@
 // The iframe of a view: it makes the frame, sends it to addresses, and judges what comes back.
 import { isWebAddress } from '@/lib/web/address'
 import { statusFailure } from '@/lib/web/failure'
-import { allowFraming, asWholeWindow, isFile, type Header } from '@/lib/web/headers'
+import { allowFraming, asWholeWindow, clearsStorage, isFile, type Header } from '@/lib/web/headers'
 import type { Question } from '@/lib/web/signals'
 import type { Greeting } from '@/lib/web/wire'
 import { files } from '@/platform/files'
@@ -18,6 +18,8 @@ import { dropFileCookies, listenToFrames } from './router'
 import { SiteCrossing } from './site-crossing'
 
 const SUCCESSOR_MS = { idle: 50, loading: 1000 }
+/** Pages whose response empties the site's storage. The browser obeys that before it can be edited. */
+const clearing = new Set<string>()
 
 export abstract class FrameHost extends BaseView implements FrameOwner {
   /** The top document, once one has arrived. */
@@ -111,7 +113,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
   }
 
   starting(request: Request): boolean {
-    if (this.props.follower && !this.expecting) return false
+    if (this.props.follower && (!this.expecting || clearing.has(request.url))) return false
     this.report({ loading: true })
     if (!this.frame || !SiteCrossing.isNeeded(request)) return true
     void this.crossing.follow(this.frame.element, request.url)
@@ -127,6 +129,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     statusCode,
     responseHeaders = [],
   }: Response): chrome.webRequest.BlockingResponse {
+    if (clearsStorage(responseHeaders)) clearing.add(url)
     const file = statusCode < 300 && isFile(responseHeaders)
     const failure = this.expecting && (file ? 'file' : statusFailure(statusCode))
     if (failure) {

@@ -85,7 +85,11 @@ export function dropFileCookies(tabId: number): void {
   followerTabs.add(tabId)
   chrome.webRequest.onHeadersReceived.addListener(
     (response) => editResponse(response),
-    { urls: SITES, tabId, types: ['image', 'script', 'stylesheet', 'font', 'media'] },
+    {
+      urls: ['<all_urls>'],
+      tabId,
+      types: ['image', 'script', 'stylesheet', 'font', 'media', 'websocket', 'object', 'other'],
+    },
     ['blocking', 'responseHeaders', 'extraHeaders'],
   )
 }
