@@ -72,6 +72,14 @@ describe('tools', () => {
     expect(after(cropped, preset('right'), 'next', 'prev').cropId).toBe('left')
   })
 
+  test('a page with no entry preset changes the show only to drop its tools', () => {
+    const plain = showOf(webSlide('a'))
+    expect(after(plain, moved(true))).toBe(plain)
+    const highlight = { action: 'highlight', rect: { x: 0, y: 0, w: 0.5, h: 0.5 } }
+    expect(after(plain, highlight, moved(true)).highlight).toBeNull()
+    expect(after(plain, moved(true), highlight, moved(false)).highlight).toBeNull()
+  })
+
   test('one crop and one highlight are on together', () => {
     const both = after(cropped, preset('right'), preset('top'))
     expect(both).toMatchObject({ cropId: 'right', highlight: { presetId: 'top' } })

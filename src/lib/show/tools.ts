@@ -41,6 +41,11 @@ export function setZoom(show: Show, { scale, x, y }: Zoom): Show {
 
 /** A page that leaves its address drops its tools, and gets its preset back on return. */
 export function setStrayed(show: Show, id: string, isAway: boolean): Show {
+  if (!show.slides.some((slide) => slide.id === id && entryPreset(slide))) {
+    // Any new state renders the console, which holds up the new page on its way to the output.
+    const hasTools = id === currentId(show) && (show.cropId || show.highlight || show.zoom)
+    return hasTools ? { ...show, ...NO_TOOLS } : show
+  }
   if (show.strayed.includes(id) === isAway) return show
   const strayed = isAway ? [...show.strayed, id] : show.strayed.filter((other) => other !== id)
   const next = { ...show, strayed }
