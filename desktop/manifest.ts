@@ -24,6 +24,8 @@ export const BROWSER_FLAGS = [
   `--allowlisted-extension-id=${EXTENSION_ID}`,
   // Snapshots are taken through the debugger API, whose banner would show on the output too.
   '--silent-debugger-extension-api',
+  // A closing port tells of a page's crash before the browser paints its grey page.
+  '--enable-blink-features=MessagePortCloseEvent',
   // Otherwise the output's view of a page shares the thread of the presenter's, and slows it.
   '--enable-features=DisableProcessReuse',
 ]

@@ -89,6 +89,8 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     this.frame = addFrame(this.parent, src, {
       onWire: (wire, frame) => this.link.receive(wire, frame),
       onLoad: () => this.loaded(),
+      // A follower never moves on, and must be gone before the browser paints its crash.
+      onGone: () => this.props.follower && !this.script && this.fail('crashed'),
       onHello: () => {
         if (this.script) this.arrive()
         this.link.watch()
@@ -156,8 +158,6 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
   }
 
   ended(documentId: string): void {
-    // A follower never moves on, and must be gone before the browser paints its crash.
-    if (this.props.follower && !this.expecting) return this.fail('crashed')
     // A document that navigated is soon followed by another. One that crashed is not, nor one that
     // went to an address that is no web page, such as `about:blank`.
     const wait = this.location.loading ? SUCCESSOR_MS.loading : SUCCESSOR_MS.idle

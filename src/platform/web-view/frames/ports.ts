@@ -6,6 +6,8 @@ import { HELLO } from '@/lib/web/wire'
 export interface PortListeners {
   /** The top document has reported in. */
   onHello(): void
+  /** The top document's port has closed, which is the first sign of a crash. */
+  onGone(): void
   onWire(wire: unknown, frame: string): void
 }
 
@@ -56,7 +58,9 @@ export function openPorts(element: HTMLIFrameElement, listeners: PortListeners):
       const name = nameOf(sender)
       if (name !== undefined) listeners.onWire(event.data, name)
     }
-    if (sender === element.contentWindow) listeners.onHello()
+    if (sender !== element.contentWindow) return
+    port.addEventListener('close', listeners.onGone)
+    listeners.onHello()
   }
 
   host.addEventListener('message', onMessage)
