@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { BarText } from '@/components/primitives/Type'
 import { BookmarksScreen } from '@/components/screens/BookmarksScreen'
 import { BrowserScreen } from '@/components/screens/BrowserScreen'
 import { DevicesScreen } from '@/components/screens/DevicesScreen'
@@ -30,7 +31,14 @@ const PRESENTING = {
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => (
+        <BarText>
+          <TabBar {...props} />
+        </BarText>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
       <Tab.Screen name="Devices" component={DevicesScreen} />

@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space, usePalette } from '@/tokens/theme'
 import { ScreenTop } from './ScreenTop'
+import { BarText } from './Type'
 
 interface Props {
   /** The page's name, at the right of the header. */
@@ -39,7 +40,9 @@ export function Screen({ title, scroll, figure, wide, footer, children }: Props)
     <View style={[styles.fill, { backgroundColor: palette.canvas, paddingTop: insets.top }]}>
       <View style={[styles.fill, sides, !footer && bottom]}>
         <View style={column}>
-          <ScreenTop title={title} onBack={inTabs ? undefined : () => navigation.goBack()} />
+          <BarText>
+            <ScreenTop title={title} onBack={inTabs ? undefined : () => navigation.goBack()} />
+          </BarText>
         </View>
         {scroll ? (
           <View style={styles.panes}>

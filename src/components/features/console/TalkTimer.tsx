@@ -56,5 +56,10 @@ export function TalkTimer({ show }: { show: Show }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  timer: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.tight },
+  timer: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.tight,
+    paddingVertical: space.hair,
+  },
 })

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.box,
   },
-  tile: { flexGrow: 1, flexShrink: 1, gap: space.hair, paddingHorizontal: space.hair },
+  tile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.hair },
   chip: {
     flexDirection: 'row',
     gap: space.small,
