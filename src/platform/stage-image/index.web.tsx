@@ -9,6 +9,12 @@ import type { StageImageProps } from './types'
 /** A canvas shrinks its bitmap roughly, so a box up to this wide gets one made for its size. */
 const SMALL_BOX = 1024
 
+/** Drawn and not transferred, since a `bitmaprenderer` ignores which way up a photo was taken. */
+function draw(bitmap: ImageBitmap, canvas: HTMLCanvasElement): void {
+  Object.assign(canvas, { width: bitmap.width, height: bitmap.height })
+  canvas.getContext('2d', { alpha: false })?.drawImage(bitmap, 0, 0)
+}
+
 function BitmapImage({
   picture: { file },
   pixelWidth,
@@ -27,9 +33,9 @@ function BitmapImage({
       .then((blob) => createImageBitmap(blob, { resizeWidth, resizeQuality: 'medium' }))
       .then(
         (bitmap) => {
-          if (!wanted) return bitmap.close()
-          canvas.current?.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap)
-          report(true)
+          if (wanted && canvas.current) draw(bitmap, canvas.current)
+          bitmap.close()
+          if (wanted) report(true)
         },
         () => wanted && report(false),
       )
@@ -37,8 +43,8 @@ function BitmapImage({
   }, [file, resizeWidth])
 
   useEffect(() => {
-    const context = canvas.current?.getContext('bitmaprenderer')
-    return () => context?.transferFromImageBitmap(null)
+    const element = canvas.current!
+    return () => void (element.width = 0)
   }, [])
 
   return (
