@@ -151,23 +151,28 @@ test('on a full disk the cache makes room for the database', async ({ app: { pho
   expect((await cachedPages(phone)).length).toBeLessThan(3)
 })
 
-test('workers that crash are replaced, and no page is lost', async ({ app: { phone } }) => {
-  await createDeck(phone)
-  await pickFiles(phone, await makePdf(30), async () => {
-    await addSlide(phone, 'PDF')
-    const cores = await phone.evaluate(() => Math.min(navigator.hardwareConcurrency, 4))
-    await expect.poll(() => painters(phone).length).toBe(cores)
-    for (const worker of painters(phone)) {
-      await worker.evaluate(() => {
-        OffscreenCanvasRenderingContext2D.prototype.drawImage = () => {
-          throw new DOMException('', 'UnknownError')
-        }
-      })
-    }
+const CRASHES = {
+  drawing: 'OffscreenCanvasRenderingContext2D.prototype.drawImage',
+  opening: 'FileSystemSyncAccessHandle.prototype.getSize',
+}
+
+for (const [work, method] of Object.entries(CRASHES)) {
+  test(`workers that crash while ${work} are replaced, and no page is lost`, async ({
+    app: { phone },
+  }) => {
+    await createDeck(phone)
+    await pickFiles(phone, await makePdf(30), async () => {
+      await addSlide(phone, 'PDF')
+      const cores = await phone.evaluate(() => Math.min(navigator.hardwareConcurrency, 4))
+      await expect.poll(() => painters(phone).length).toBe(cores)
+      for (const worker of painters(phone)) {
+        await worker.evaluate(`void (${method} = () => { throw new Error('Crash') })`)
+      }
+    })
+    expect(await finishImports(phone)).toBeNull()
+    expect(await cachedPages(phone)).toHaveLength(30)
   })
-  expect(await finishImports(phone)).toBeNull()
-  expect(await cachedPages(phone)).toHaveLength(30)
-})
+}
 
 test('a long import stores every page, and its last gets a thumbnail when it is listed', async ({
   app: { phone },

@@ -1,7 +1,6 @@
 // PDFs on the desktop: PDFium in a few workers, which also encode the pages.
 import { startPageStore, storeJpegs } from './page-store'
 import { PdfWorker } from './pdf-worker'
-import type { Answers, PageRequest } from './protocol'
 import type { Documents } from './types'
 
 const WORKERS = Math.min(navigator.hardwareConcurrency, 4)
@@ -44,12 +43,11 @@ function stopWarming(): void {
   endIdleWorkers()
 }
 
-function render(page: PageRequest): Promise<Answers['render']> {
-  const request = { kind: 'render', ...page } as const
+const ask: PdfWorker['ask'] = (request) => {
   const worker = freeWorker()
   return worker.ask(request).catch((error: unknown) => {
     if (!worker.ended) throw error
-    // The worker or the page before may be at fault, so this page gets one clean start.
+    // The worker or the page before may be at fault, so the request gets one clean start.
     return startWorker(false).ask(request)
   })
 }
@@ -68,7 +66,7 @@ export const documents: Documents = {
 
   async open(file, password) {
     try {
-      const pages = await freeWorker().ask({ kind: 'measure', file, password })
+      const pages = await ask({ kind: 'measure', file, password })
       passwords.set(file, password)
       stopWarming()
       return pages
@@ -81,7 +79,7 @@ export const documents: Documents = {
     run.length = run.open++ === 0 ? 1 : run.length + 1
     try {
       const password = passwords.get(file)
-      await storeJpegs(await render({ file, password, page, width, ...options }))
+      await storeJpegs(await ask({ kind: 'render', file, password, page, width, ...options }))
     } finally {
       if (--run.open === 0 && run.length >= LONG_RUN) endIdleWorkers(1)
     }
