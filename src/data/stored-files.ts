@@ -43,9 +43,11 @@ export async function makeRoom(): Promise<boolean> {
   for (const folder of await files.list(CACHE)) {
     for (const name of await files.list(`${CACHE}/${folder}`)) {
       const path = `${CACHE}/${folder}/${name}`
-      const removal = files.size(path).then((size) => files.remove(path).then(() => size))
-      // A picture that is being written stays, as does an export.
-      freed += (await removal.catch(() => null)) ?? 0
+      // An export is a folder, which has no size, and stays. So does a picture that is being written.
+      const size = await files.size(path).catch(() => null)
+      if (!size) continue
+      const [removal] = await Promise.allSettled([files.remove(path)])
+      if (removal.status === 'fulfilled') freed += size
       if (freed >= ROOM_BYTES) return true
     }
   }

@@ -1,10 +1,11 @@
 // App storage on the desktop.
 import { letGo } from './held'
-import { folderHandle, readBlob, splitPath, writeBlob } from './opfs'
+import { folderHandle, readBlob, splitPath, storedFile, writeBlob } from './opfs'
 import type { FileStore, PickedFile } from './types'
 
-/** These addresses point at the disk, so keeping them costs no memory to speak of. */
+/** These addresses point at the disk or at a thumbnail, so keeping them costs little memory. */
 const addresses = new Map<string, string>()
+const THUMBNAIL_BYTES = 64_000
 
 function forgetAddress(path: string): void {
   const address = addresses.get(path)
@@ -19,6 +20,14 @@ async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
     if (error instanceof DOMException && error.name === 'NotFoundError') return null
     throw error
   }
+}
+
+/** An address keeps its blob alive, so a large picture's is taken from the disk if it is there. */
+async function lastingBlob(path: string): Promise<Blob> {
+  const blob = await readBlob(path)
+  if (blob instanceof File || blob.size <= THUMBNAIL_BYTES) return blob
+  const stored = await unlessMissing(storedFile(path))
+  return stored?.size === blob.size ? stored : blob
 }
 
 const blobOf = async (source: PickedFile): Promise<Blob> =>
@@ -55,7 +64,7 @@ export const files: FileStore = {
   },
 
   async uri(path) {
-    const file = addresses.has(path) ? null : await readBlob(path)
+    const file = addresses.has(path) ? null : await lastingBlob(path)
     if (file && !addresses.has(path)) addresses.set(path, URL.createObjectURL(file))
     return addresses.get(path)!
   },

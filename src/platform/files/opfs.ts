@@ -22,9 +22,9 @@ export async function fileHandle(path: string, create = false): Promise<FileSyst
   return (await folderHandle(folder, create)).getFileHandle(name, { create })
 }
 
-export async function readBlob(path: string): Promise<Blob> {
-  return heldBlob(path) ?? (await fileHandle(path)).getFile()
-}
+export const storedFile = async (path: string): Promise<File> => (await fileHandle(path)).getFile()
+
+export const readBlob = async (path: string): Promise<Blob> => heldBlob(path) ?? storedFile(path)
 
 /** The content appears at once when the write ends; until then a new file is empty. */
 export async function writeBlob(path: string, blob: Blob): Promise<void> {
