@@ -6,7 +6,7 @@ import { spendReserve } from '@/data/reserve'
 import { describeError, isStorageFull } from '@/lib/errors'
 import { askBeforeClosing } from '@/platform/closing'
 import type { Slide } from '@/types/deck'
-import { showToast } from './toasts'
+import { setWarning, showToast, useToast } from './toasts'
 
 type Draft = Partial<Pick<Slide, 'title' | 'notes'>>
 
@@ -31,7 +31,10 @@ async function save(id: string, draft: Draft): Promise<void> {
   await repository.slides.update(id, draft)
   // The field falls back on this as the draft goes, before the slide has been read again.
   queryClient.setQueryData<Slide | null>(['slide', id], (slide) => slide && { ...slide, ...draft })
-  if (useSlideDrafts.getState().failure) showToast('Your text is saved.')
+  if (useSlideDrafts.getState().failure) {
+    setWarning(null)
+    if (!useToast.getState().errorsHeld) showToast('Your text is saved.')
+  }
   useSlideDrafts.setState(({ unsaved }) => ({
     unsaved: Object.fromEntries(Object.entries(unsaved).filter(([, newest]) => newest !== draft)),
     failure: null,
@@ -41,7 +44,7 @@ async function save(id: string, draft: Draft): Promise<void> {
 async function prepareRetry(error: unknown): Promise<void> {
   if (isStorageFull(error) && (await spendReserve())) return showToast(NEARLY_FULL, 'error')
   const failure = describeError(error)
-  if (!useSlideDrafts.getState().failure) showToast(`${AT_RISK} ${failure}`, 'lasting')
+  if (!useSlideDrafts.getState().failure) setWarning(`${AT_RISK} ${failure}`)
   useSlideDrafts.setState({ failure })
   await new Promise((resolve) => setTimeout(resolve, RETRY_MS))
 }

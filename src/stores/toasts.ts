@@ -4,11 +4,19 @@ import { describeError } from '@/lib/errors'
 
 export interface Toast {
   text: string
-  /** `lasting` is an error that stays until it is dismissed. */
-  tone: 'info' | 'error' | 'lasting'
+  tone: 'info' | 'error'
 }
 
-export const useToast = create(() => ({ toast: null as Toast | null, errorsHeld: false }))
+export const useToast = create(() => ({
+  toast: null as Toast | null,
+  /** An error that stays, behind any other toast, until it is dismissed or withdrawn. */
+  warning: null as Toast | null,
+  errorsHeld: false,
+}))
+
+export function setWarning(text: string | null): void {
+  useToast.setState({ warning: text === null ? null : { text, tone: 'error' } })
+}
 
 export function showToast(text: string, tone: Toast['tone'] = 'info'): void {
   useToast.setState({ toast: { text, tone } })
@@ -21,7 +29,7 @@ export function holdErrors(): () => void {
 }
 
 export function dismissToast(): void {
-  useToast.setState({ toast: null })
+  useToast.setState(({ toast }) => (toast ? { toast: null } : { warning: null }))
 }
 
 /** For `.catch`: says what failed, as in "Your notes were not saved", and why. */

@@ -12,14 +12,14 @@ const SHOWN_MS = { info: 4000, error: 12_000 }
 
 export function ToastHost(): ReactElement | null {
   const toast = useToast((state) =>
-    state.errorsHeld && state.toast?.tone !== 'info' ? null : state.toast,
+    state.errorsHeld && state.toast?.tone !== 'info' ? null : (state.toast ?? state.warning),
   )
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
     if (!toast) return
     AccessibilityInfo.announceForAccessibility(toast.text)
-    if (toast.tone === 'lasting') return
+    if (toast === useToast.getState().warning) return
     const timer = setTimeout(dismissToast, SHOWN_MS[toast.tone])
     return () => clearTimeout(timer)
   }, [toast])
