@@ -75,6 +75,31 @@ test('a tap beside a live video reaches the server once, whatever carries it', a
     ])
 })
 
+test('a video that a tap picks by its query is asked for in the presenter’s name once', async ({
+  app: { phone },
+  serve,
+}) => {
+  const named = []
+  const serveFilm = film()
+  const site = await serve({
+    '/film.webm'(request, response) {
+      if (request.headers.cookie && request.url.endsWith('=2')) named.push(request.url)
+      if (request.url.endsWith('=2')) response.writeHead(404).end()
+      else serveFilm(request, response)
+    },
+    '/': `${VOTE}${VIDEO.replace('.webm', '.webm?id=1')}<script>
+      document.cookie = 'session=1; SameSite=None; Secure'
+      vote.onclick = () => (new Audio('/film.webm?id=2').onerror = () => (vote.textContent = 'Voted'))
+    </script>`,
+  })
+  const output = await presentPages(phone, site.url)
+  await expect(liveView(output)).toBeAttached()
+  await clickInPage(phone, '#vote')
+  await expectOutputText(output, 'Voted')
+  await playOn(output)
+  expect(named).toEqual(['/film.webm?id=2'])
+})
+
 test('a picture or a style that a tap adds is asked for in the presenter’s name once', async ({
   app: { phone },
   serve,

@@ -70,6 +70,28 @@ test('a forged stream runs no script and opens no page on the output', async ({
   expect(site.requests).not.toContain('GET /escaped')
 })
 
+test('one forged message of countless parts does not block Next', async ({
+  app: { phone },
+  serve,
+}) => {
+  const site = await serve({
+    '/': `<button style="font-size: 60px">Go</button><script>
+      document.querySelector('button').onclick = () => {
+        ${FORGE}
+        const page = JSON.stringify({ kind: 'dom', event: { type: 2, data: {} } })
+        send({ type: 'stream', slot: '', part: (page + '\\n').repeat(200000) })
+        setTimeout(() => fetch('/sent'), 500)
+      }</script>`,
+  })
+  const calm = await serve({ '/': 'Second slide' })
+  const output = await presentPages(phone, site.url, calm.url.replace('127.0.0.1', 'localhost'))
+  await expect(liveView(output)).toBeAttached()
+  await clickInPage(phone, 'button')
+  await expect.poll(() => site.requests).toContain('GET /sent')
+  await button(phone, 'Next').click()
+  await expectOutputText(output, 'Second slide')
+})
+
 test('a flood of forged messages and alerts does not block Next', async ({
   app: { phone },
   serve,

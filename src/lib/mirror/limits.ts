@@ -2,6 +2,8 @@
 
 /** Characters in one message. A 20,000-node page is about 2 million. */
 export const MAX_MESSAGE_LENGTH = 16_000_000
+/** Parts of a stream in one message. */
+export const MAX_BATCH_PARTS = 100
 export const MESSAGES_PER_SECOND = 1000
 export const CHARACTERS_PER_SECOND = 12_000_000
 /** After this many messages over its rate, a document is no longer heard on the desktop. */

@@ -9,6 +9,8 @@ export interface Feed {
   segments: Segment<Blob>[]
   /** Null for a whole file, which is one segment with no type. */
   source: MediaSource | null
+  /** Too much of it had to be kept, so the rest cannot be sent. */
+  lost?: boolean
 }
 
 /** Reached only by an endless video whose appends never begin where a segment does. */
@@ -99,7 +101,8 @@ class Keeper {
     // Read afterwards, since in sequence mode the browser chooses it.
     this.open.offset = this.buffer.timestampOffset
     this.openBytes += bytes.size
-    if (this.openBytes > MAX_SEGMENT_BYTES) this.open.pieces = []
+    this.feed.lost ||= this.openBytes > MAX_SEGMENT_BYTES
+    if (this.feed.lost) this.open.pieces = []
     else this.open.pieces.push({ bytes, span })
   }
 }

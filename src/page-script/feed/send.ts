@@ -44,6 +44,11 @@ class Sender {
   async catchUp(): Promise<void> {
     if (this.busy) return
     this.busy = true
+    if (this.feed.lost) {
+      // It stays busy for good, and pictures of the video take over.
+      this.caughtUp = false
+      return void this.send({ is: 'gone' })
+    }
     for (let next = this.next(); next; next = this.next()) {
       if (!(await this.sendPiece(next))) return
     }

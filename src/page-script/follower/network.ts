@@ -19,7 +19,9 @@ const SEAL = "default-src 'unsafe-inline' 'unsafe-eval' data: blob:; form-action
 function sealPolicy(): string {
   const files = findAll<HTMLVideoElement>('video')
     .filter(isFile)
-    .map(({ currentSrc }) => currentSrc.replace(/[?#].*/s, '').replace(/[;,]/g, encodeURIComponent))
+    .map(({ currentSrc }) => currentSrc.replace(/#.*/s, '').replace(/[;,]/g, encodeURIComponent))
+    // A policy ignores a query and takes a final slash for a whole folder, which would let others by.
+    .filter((address) => !/\?|\/$/.test(address))
   return `${SEAL}; media-src data: blob: ${files.join(' ')}`
 }
 

@@ -1,5 +1,6 @@
 // Draws each streamed document in its slot, and swaps in a new one only once it is whole.
 import { EventType } from 'rrweb'
+import { MAX_BATCH_PARTS } from '@/lib/mirror/limits'
 import {
   decode,
   streamPart,
@@ -27,6 +28,9 @@ function policy(offline: boolean): string {
   ].join('; ')
 }
 
+const opensDocument = (part: StreamPart): boolean =>
+  part.kind === 'dom' && part.event.type === EventType.FullSnapshot
+
 export function showStream(
   line: Line<FromReplica, ToReplica>,
   { offline }: Extract<Boot, { role: 'replica' }>,
@@ -49,7 +53,7 @@ export function showStream(
   }
 
   async function draw(slot: string, part: StreamPart): Promise<void> {
-    if (part.kind === 'dom' && part.event.type === EventType.FullSnapshot) {
+    if (opensDocument(part)) {
       const holder = holderOf(slot)
       if (!holder) return
       const spare = spares.get(holder)
@@ -70,10 +74,14 @@ export function showStream(
 
   addPolicy(policy(offline))
   function hear(message: ToReplica): void {
-    for (const text of message.part.split('\n')) {
+    let documents = 0
+    for (const text of message.part.split('\n', MAX_BATCH_PARTS)) {
       const part = decode(streamPart, text)
+      if (!part) continue
+      // Only a forged message has two, and each would cost a frame.
+      if (opensDocument(part) && ++documents > 1) return
       // A part that cannot be drawn is the page's doing, and spoils only its own picture.
-      if (part) draw(message.slot, part).catch((error) => console.warn(error))
+      draw(message.slot, part).catch((error) => console.warn(error))
     }
   }
   line.onReceive(offline ? givingWay(hear) : hear)
