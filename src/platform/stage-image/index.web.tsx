@@ -1,5 +1,6 @@
 // Chromium keeps every image that it has shown decoded, up to about 500 MB. A bitmap on a canvas
-// is freed at once, so JPEGs, which never move, are shown that way.
+// is freed at once, so PDF pages are shown that way. The user's own images are not: they may move,
+// and a `bitmaprenderer` ignores which way up a photo was taken.
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { readBlob } from '@/platform/files/opfs'
@@ -8,12 +9,6 @@ import type { StageImageProps } from './types'
 
 /** A canvas shrinks its bitmap roughly, so a box up to this wide gets one made for its size. */
 const SMALL_BOX = 1024
-
-/** Drawn and not transferred, since a `bitmaprenderer` ignores which way up a photo was taken. */
-function draw(bitmap: ImageBitmap, canvas: HTMLCanvasElement): void {
-  Object.assign(canvas, { width: bitmap.width, height: bitmap.height })
-  canvas.getContext('2d', { alpha: false })?.drawImage(bitmap, 0, 0)
-}
 
 function BitmapImage({
   picture: { file },
@@ -33,9 +28,9 @@ function BitmapImage({
       .then((blob) => createImageBitmap(blob, { resizeWidth, resizeQuality: 'medium' }))
       .then(
         (bitmap) => {
-          if (wanted && canvas.current) draw(bitmap, canvas.current)
-          bitmap.close()
-          if (wanted) report(true)
+          if (!wanted) return bitmap.close()
+          canvas.current?.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap)
+          report(true)
         },
         () => wanted && report(false),
       )
@@ -43,8 +38,8 @@ function BitmapImage({
   }, [file, resizeWidth])
 
   useEffect(() => {
-    const element = canvas.current!
-    return () => void (element.width = 0)
+    const context = canvas.current?.getContext('bitmaprenderer')
+    return () => context?.transferFromImageBitmap(null)
   }, [])
 
   return (
@@ -55,7 +50,7 @@ function BitmapImage({
 }
 
 export function StageImage(props: StageImageProps): ReactElement {
-  return /\.jpe?g$/.test(props.picture.file) ? (
+  return props.picture.file.startsWith('cache/') ? (
     <BitmapImage {...props} />
   ) : (
     <PlainImage {...props} />
