@@ -8,8 +8,8 @@ import type { ImportedDocument, Slide } from '@/types/deck'
 import { whenAborted } from './abort'
 import { withReader } from './pdf-reader'
 
-/** Each write redraws the lists and a running show, so pages are saved in batches. */
-const BATCH_PAGES = 50
+/** Each write redraws the lists and a running show, so this many pages are saved, then the rest. */
+const FIRST_PAGES = 50
 
 /** Files are read one at a time, since each reader takes much memory. */
 let lastReading: Promise<unknown> = Promise.resolve()
@@ -44,15 +44,15 @@ async function readDocument(docId: string, signal?: AbortSignal): Promise<string
   return withReader(document.path, signal, async (reader) => {
     const unread: number[] = []
     const cut: number[] = []
-    for (let start = 0; start < views.length; start += BATCH_PAGES) {
+    for (const part of [views.slice(0, FIRST_PAGES), views.slice(FIRST_PAGES)]) {
       const batch = new Map<string, PageDetails>()
-      for (const [view, { pageNumber, pdf }] of views.slice(start, start + BATCH_PAGES)) {
+      for (const [view, { pageNumber, pdf }] of part) {
         const details = await reader.readPage(pageNumber!, pdf!.notesSide)
         if (signal?.aborted) return []
         if (details) batch.set(view, details)
         else unread.push(pageNumber!)
       }
-      cut.push(...(await saveBatch(document, batch)))
+      if (batch.size > 0) cut.push(...(await saveBatch(document, batch)))
     }
     await repository.documents.setStatus(docId, 'ready')
     return describeFaults({ unread, cut })
