@@ -51,9 +51,6 @@ export function warmTool(name: ToolName): void {
   spares.set(name, tool)
 }
 
-/** Undoes `warmTool`. */
-export const coolTool = (name: ToolName): void => spares.get(name)?.close()
-
 export function startTool<Calls extends object>(name: ToolName, path: string): RunningTool<Calls> {
   const tool = spares.get(name) ?? launch(name)
   spares.delete(name)

@@ -21,14 +21,10 @@ const IMPORTERS: Record<SlideFileKind, Importer> = {
   video: importVideo,
 }
 
-/** The engines start while the user is still choosing. */
-function warmUp(): void {
-  documents.warm()
-  warmTool('pdf-reader')
-}
-
 export function addFiles(kind: SlideFileKind, placement: Placement): void {
-  if (kind === 'pdf') warmUp()
+  // The engines start while the user is still choosing.
+  if (kind === 'pdf') documents.warm()
+  if (kind === 'pdf' && !documents.takesEveryCore) warmTool('pdf-reader')
   picker
     .pick(kind, { multiple: true })
     .then((picked) => queueImports(picked, IMPORTERS[kind], placement))
@@ -37,7 +33,8 @@ export function addFiles(kind: SlideFileKind, placement: Placement): void {
 
 /** Picks the revision of the PDF behind `slide` and starts on it. False when none was picked. */
 export async function replacePdf(slide: Slide): Promise<boolean> {
-  warmUp()
+  documents.warm()
+  warmTool('pdf-reader')
   const picked = await picker.pick('pdf')
   queueImports(picked, replacePdfOf(slide), { presentationId: slide.presentationId })
   return picked.length > 0

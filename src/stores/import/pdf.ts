@@ -5,7 +5,6 @@ import { pageFields, UNREAD, UNWRITTEN } from '@/lib/pdf/slide-fields'
 import { sideFor } from '@/lib/pdf/split'
 import { describeFaults } from '@/lib/pdf/words'
 import { documents } from '@/platform/documents'
-import { coolTool } from '@/platform/workshop/start-tool'
 import { renderPages, whenStaged } from '@/stores/pictures'
 import { useShow } from '@/stores/show'
 import type { DocumentKind, NotesSide } from '@/types/deck'
@@ -14,9 +13,6 @@ import { admitPdf, chooseNotesSide } from './pdf-open'
 import { fillInSlides } from './pdf-fill-in'
 import type { Importer, ImportTask, NewDocument } from './types'
 import { areWorkedOn } from './worked-on'
-
-/** The reader would wait too long for this many pages to be worth its memory meanwhile. */
-const LONG_PDF_PAGES = 100
 
 /** A PDF in app storage that has passed its checks. */
 export interface AdmittedPdf {
@@ -76,7 +72,6 @@ export async function importStoredPdf(
   })
 
   // Reading beside the drawing needs a spare core. Without one it follows, unless notes are needed.
-  if (documents.takesEveryCore && sizes.length > LONG_PDF_PAGES) coolTool('pdf-reader')
   let startReading = (): void => {}
   const mayRead = new Promise<void>((resolve) => (startReading = resolve))
   const drawn = drawPages(pdf, task, documents.takesEveryCore ? undefined : startReading)
