@@ -6,7 +6,7 @@ import { missingOnPhones } from './hermes'
 import { scratchFolder, tool } from './project'
 
 const DESKTOP_ONLY =
-  /^\/(desktop|e2e|bench)\/|\.web\.tsx?$|\/node_modules\/(@embedpdf|react-dom|react-native-web|pdfjs-dist|rrweb)\//
+  /^\/(desktop|e2e|bench)\/|\.web\.tsx?$|\/node_modules\/(@embedpdf|@hyzyla|react-dom|react-native-web|pdfjs-dist|rrweb)\//
 
 /** Libraries that are written for React Native. The others may assume a browser or Node. */
 const FOR_PHONES =

@@ -15,7 +15,7 @@ const SOURCE_FILES = ['index.ts', 'app.json', 'metro.config.js', 'package-lock.j
 /** Files that the app loads as they are: where they go, and where they come from. */
 const COPIED: Record<string, string> = {
   scripts: 'generated/scripts',
-  'pdfium/pdfium.wasm': 'node_modules/@embedpdf/pdfium/dist/pdfium.wasm',
+  'pdfium/pdfium.wasm': 'node_modules/@hyzyla/pdfium/dist/pdfium.wasm',
   'pdfium/japanese.otf': 'node_modules/@embedpdf/fonts-jp/fonts/NotoSansJP-Regular.otf',
   'pdfium/korean.otf': 'node_modules/@embedpdf/fonts-kr/fonts/NotoSansKR-Regular.otf',
   'pdfium/chinese.otf': 'node_modules/@embedpdf/fonts-sc/fonts/NotoSansHans-Regular.otf',

@@ -1,10 +1,12 @@
 // A PDF open in PDFium, read from storage only as its parts are needed.
 import { DocumentError } from '@/platform/documents/types'
 import type { Size } from '@/types/geometry'
-import { heap, readFloats, struct, type Pdfium } from './pdfium'
+import { callWithText, heap, readFloats, struct, type Pdfium } from './pdfium'
 import type { ReadableFile } from './storage'
 
 const PASSWORD_ERROR = 4
+/** An `FPDF_FORMFILLINFO` of version 2 with no callbacks, since forms are only drawn. */
+const FORM_INFO = [2, ...Array<number>(63).fill(0)]
 /** What PDFium itself gives a page with no usable box. */
 const LETTER: Size = { width: 612, height: 792 }
 
@@ -20,35 +22,35 @@ export interface OpenPdf {
 /** Closes `source` when the PDF is closed or cannot be opened. */
 export function openPdf(api: Pdfium, source: ReadableFile, password = ''): OpenPdf {
   let bytesRead = 0
-  const readBlock = api.pdfium.addFunction((_: number, at: number, to: number, size: number) => {
+  const readBlock = api.addFunction((_: number, at: number, to: number, size: number) => {
     bytesRead += size
     return Number(source.read(heap(api).subarray(to, to + size), { at: at >>> 0 }) === size)
   }, 'iiiii')
   const access = struct(api, [source.getSize(), readBlock, 0])
 
   function release(): void {
-    api.pdfium.wasmExports.free(access)
-    api.pdfium.removeFunction(readBlock)
+    api.wasmExports.free(access)
+    api.removeFunction(readBlock)
     source.close()
   }
 
-  const handle = api.FPDF_LoadCustomDocument(access, password)
+  const handle = callWithText(api, 'FPDF_LoadCustomDocument', access, password)
   if (!handle) {
-    const locked = api.FPDF_GetLastError() === PASSWORD_ERROR
+    const locked = api._FPDF_GetLastError() === PASSWORD_ERROR
     release()
     throw new DocumentError(locked ? 'password' : 'unreadable')
   }
-  const formInfo = api.FPDF_GetFormType(handle) && api.PDFiumExt_OpenFormFillInfo()
-  const form = formInfo && api.PDFiumExt_InitFormFillEnvironment(handle, formInfo)
+  const formInfo = api._FPDF_GetFormType(handle) && struct(api, FORM_INFO)
+  const form = formInfo && api._FPDFDOC_InitFormFillEnvironment(handle, formInfo)
 
   return {
     handle,
     form,
     bytesRead: () => bytesRead,
     close() {
-      if (form) api.PDFiumExt_ExitFormFillEnvironment(form)
-      if (formInfo) api.PDFiumExt_CloseFormFillInfo(formInfo)
-      api.FPDF_CloseDocument(handle)
+      if (form) api._FPDFDOC_ExitFormFillEnvironment(form)
+      if (formInfo) api.wasmExports.free(formInfo)
+      api._FPDF_CloseDocument(handle)
       release()
     },
   }
@@ -57,9 +59,9 @@ export function openPdf(api: Pdfium, source: ReadableFile, password = ''): OpenP
 /** A broken page gets its neighbour's size, so that it keeps its place and fails alone. */
 export function measurePages(api: Pdfium, pdf: OpenPdf): Size[] {
   const sizes: Size[] = []
-  for (let index = 0; index < api.FPDF_GetPageCount(pdf.handle); index++) {
+  for (let index = 0; index < api._FPDF_GetPageCount(pdf.handle); index++) {
     const [width = 0, height = 0] = readFloats(api, 2, (size) =>
-      api.FPDF_GetPageSizeByIndexF(pdf.handle, index, size),
+      api._FPDF_GetPageSizeByIndexF(pdf.handle, index, size),
     )
     sizes.push(width > 0 && height > 0 ? { width, height } : (sizes.at(-1) ?? LETTER))
   }

@@ -9,7 +9,7 @@ import { heap, type Pdfium } from './pdfium'
 
 const WITH_ANNOTATIONS = 0x01
 const RGBA_ORDER = 0x10
-const OPAQUE_32_BIT = 3
+const WITH_ALPHA = 4
 const WHITE = 0xffffffff
 
 /** The pixels live in PDFium's memory, and only while `take` runs. */
@@ -19,15 +19,15 @@ export function drawPage<T>(
   { page: pageNumber, width, region = WHOLE }: Pick<PageRequest, 'page' | 'width' | 'region'>,
   take: (pixels: ImageData) => T,
 ): T {
-  const page = api.FPDF_LoadPage(pdf.handle, pageNumber - 1)
+  const page = api._FPDF_LoadPage(pdf.handle, pageNumber - 1)
   if (!page) throw new DocumentError('unreadable')
   let bitmap = 0
   try {
     const pageWidth = width / region.w
-    const pageHeight = (pageWidth * api.FPDF_GetPageHeightF(page)) / api.FPDF_GetPageWidthF(page)
+    const pageHeight = (pageWidth * api._FPDF_GetPageHeightF(page)) / api._FPDF_GetPageWidthF(page)
     const height = Math.max(1, Math.round(pageHeight * region.h))
     if (width * (height - 1) <= MAX_PIXELS && Math.max(width, height - 1) <= MAX_SIDE) {
-      bitmap = api.FPDFBitmap_CreateEx(width, height, OPAQUE_32_BIT, 0, 0)
+      bitmap = api._FPDFBitmap_CreateEx(width, height, WITH_ALPHA, 0, 0)
     }
     if (!bitmap) throw new DocumentError('unreadable')
 
@@ -35,17 +35,17 @@ export function drawPage<T>(
     const box = place.map(Math.round) as [number, number, number, number]
     const flags = WITH_ANNOTATIONS | RGBA_ORDER
     prepareAnnotations(api, page)
-    if (pdf.form) api.FORM_OnAfterLoadPage(page, pdf.form)
-    api.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE)
-    api.FPDF_RenderPageBitmap(bitmap, page, ...box, 0, flags)
-    if (pdf.form) api.FPDF_FFLDraw(pdf.form, bitmap, page, ...box, 0, flags)
+    if (pdf.form) api._FORM_OnAfterLoadPage(page, pdf.form)
+    api._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE)
+    api._FPDF_RenderPageBitmap(bitmap, page, ...box, 0, flags)
+    if (pdf.form) api._FPDF_FFLDraw(pdf.form, bitmap, page, ...box, 0, flags)
 
-    const start = api.FPDFBitmap_GetBuffer(bitmap)
+    const start = api._FPDFBitmap_GetBuffer(bitmap)
     const bytes = new Uint8ClampedArray(heap(api).buffer as ArrayBuffer, start, width * height * 4)
     return take(new ImageData(bytes, width, height))
   } finally {
-    api.FPDFBitmap_Destroy(bitmap)
-    if (pdf.form) api.FORM_OnBeforeClosePage(page, pdf.form)
-    api.FPDF_ClosePage(page)
+    api._FPDFBitmap_Destroy(bitmap)
+    if (pdf.form) api._FORM_OnBeforeClosePage(page, pdf.form)
+    api._FPDF_ClosePage(page)
   }
 }

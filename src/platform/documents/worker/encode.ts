@@ -17,10 +17,10 @@ function noteGarbage({ size }: Blob): void {
 
 function createContext(): OffscreenCanvasRenderingContext2D {
   // The pixels go straight to the encoder, so a trip to the GPU would only cost time.
-  return new OffscreenCanvas(1, 1).getContext('2d', { alpha: false, willReadFrequently: true })!
+  return new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!
 }
 
-const [page, small] = [createContext(), createContext()]
+const [page, half, small] = [createContext(), createContext(), createContext()]
 
 function resize(
   { canvas }: OffscreenCanvasRenderingContext2D,
@@ -43,11 +43,13 @@ export function encodePage(pixels: ImageData): Promise<ArrayBuffer> {
   return toJpeg(page)
 }
 
-/** A smaller copy of the page that was encoded last. */
+/** A copy of the page that was encoded last, at about a quarter of its width. */
 export function encodeThumbnail(width: number): Promise<ArrayBuffer> {
   const height = Math.max(1, Math.round((page.canvas.height * width) / page.canvas.width))
+  // Halving twice is as smooth as the canvas's better scaling, which is slower and fills a cache.
+  resize(half, 2 * width, 2 * height)
+  half.drawImage(page.canvas, 0, 0, 2 * width, 2 * height)
   resize(small, width, height)
-  small.imageSmoothingQuality = 'medium'
-  small.drawImage(page.canvas, 0, 0, width, height)
+  small.drawImage(half.canvas, 0, 0, width, height)
   return toJpeg(small)
 }

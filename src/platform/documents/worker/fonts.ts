@@ -34,7 +34,7 @@ export function supplyFonts(api: Pdfium): void {
     return bytes.length
   }
 
-  const { addFunction } = api.pdfium
+  const { addFunction } = api
   const [version, release, enumFonts, getFont, getFaceName, deleteFont] = [1, 0, 0, 0, 0, 0]
   const info = struct(api, [
     version,
@@ -47,5 +47,5 @@ export function supplyFonts(api: Pdfium): void {
     addFunction((_: number, font: number) => font, 'iii'),
     deleteFont,
   ])
-  api.FPDF_SetSystemFontInfo(info)
+  api._FPDF_SetSystemFontInfo(info)
 }

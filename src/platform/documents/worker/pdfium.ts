@@ -1,7 +1,23 @@
 // Starts PDFium from compiled WebAssembly, and reaches into its memory.
-import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium'
+import { PDFiumModule } from '@hyzyla/pdfium'
 
-export type Pdfium = WrappedPdfiumModule
+/** The module has PDFium's whole C interface, and its types name only a part. */
+type MoreCalls =
+  | `_FPDF_${'InitLibrary' | 'SetSystemFontInfo' | 'GetFormType'}`
+  | `_FPDF_GetPage${'WidthF' | 'HeightF' | 'SizeByIndexF' | 'BoundingBox'}`
+  | `_FPDFPage_${'GetAnnotCount' | 'GetAnnot' | 'CloseAnnot'}`
+  | `_FPDFAnnot_${'GetSubtype' | 'SetFlags' | 'SetRect'}`
+
+export type Pdfium = Awaited<ReturnType<typeof PDFiumModule>> &
+  Record<MoreCalls, (...values: number[]) => number> & {
+    addFunction(callback: (...values: number[]) => number, signature: string): number
+    removeFunction(pointer: number): void
+    cwrap(name: string, gives: 'number', takes: string[]): (...values: unknown[]) => number
+  }
+
+/** Calls a C function that takes a handle and a string. */
+export const callWithText = (api: Pdfium, name: string, handle: number, text: string): number =>
+  api.cwrap(name, 'number', ['number', 'string'])(handle, text)
 
 /** A page that needs more fails, and leaves the machine to the show. */
 const MAX_HEAP_BYTES = 768 * 2 ** 20
@@ -16,24 +32,22 @@ function limitHeap({ env }: WebAssembly.Imports): void {
 }
 
 export async function startPdfium(wasm: WebAssembly.Module): Promise<Pdfium> {
-  const api = await init({
+  const api = (await PDFiumModule({
     instantiateWasm(imports: WebAssembly.Imports, ready: (it: WebAssembly.Instance) => void) {
       limitHeap(imports)
       WebAssembly.instantiate(wasm, imports).then(ready, reportError)
-      return {}
     },
-  })
-  api.PDFiumExt_Init()
+  })) as Pdfium
+  api._FPDF_InitLibrary()
   return api
 }
 
 /** A view of the whole memory. It goes stale when the memory grows, so ask again after any call. */
-export const heap = (api: Pdfium): Uint8Array<ArrayBuffer> =>
-  (api.pdfium as unknown as { HEAPU8: Uint8Array<ArrayBuffer> }).HEAPU8
+export const heap = (api: Pdfium): Uint8Array<ArrayBuffer> => api.HEAPU8 as Uint8Array<ArrayBuffer>
 
 /** Makes a C struct of 32-bit fields, for the caller to free. */
 export function struct(api: Pdfium, fields: readonly number[]): number {
-  const pointer = api.pdfium.wasmExports.malloc(fields.length * 4)
+  const pointer = api.wasmExports.malloc(fields.length * 4)
   new Uint32Array(heap(api).buffer, pointer, fields.length).set(fields)
   return pointer
 }
@@ -44,7 +58,7 @@ export function withStruct<T>(api: Pdfium, fields: number, work: (pointer: numbe
   try {
     return work(pointer)
   } finally {
-    api.pdfium.wasmExports.free(pointer)
+    api.wasmExports.free(pointer)
   }
 }
 
