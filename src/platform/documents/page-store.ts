@@ -13,11 +13,11 @@ export function startPageStore(): Worker {
 }
 
 async function store({ path, bytes }: Jpeg): Promise<void> {
-  const copy: ToStore = { id: ++lastId, path, bytes: bytes.slice(0) }
+  const id = ++lastId
   hold(path, bytes)
-  startPageStore().postMessage(copy, [copy.bytes])
-  const { error } = await new Promise<Stored>((hear) => writes.set(copy.id, hear))
-  writes.delete(copy.id)
+  startPageStore().postMessage({ id, path, bytes } satisfies ToStore, [bytes])
+  const { error } = await new Promise<Stored>((hear) => writes.set(id, hear))
+  writes.delete(id)
   if (error) throw error
 }
 

@@ -14,9 +14,9 @@ function free(path: string): void {
   held.delete(path)
 }
 
-/** Takes `bytes` over. Reads of `path` get them until enough newer pictures have come. */
+/** Reads of `path` get a copy of `bytes` until enough newer pictures have come. */
 export function hold(path: string, bytes: ArrayBuffer): void {
-  held.set(path, { bytes })
+  held.set(path, { bytes: bytes.slice(0) })
   if (held.size > MOST_HELD) free(held.keys().next().value!)
 }
 

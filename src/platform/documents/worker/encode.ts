@@ -1,19 +1,6 @@
 // Turns a drawn page into JPEGs.
 import { JPEG_QUALITY } from '@/lib/pictures/plan'
-
-const MOST_GARBAGE_BYTES = 2_000_000
-let garbageBytes = 0
-
-/**
- * The browser keeps a blob's bytes until it is collected, and the collector does not see their size.
- * It does see a large buffer, which takes no memory as long as it is not touched.
- */
-function noteGarbage({ size }: Blob): void {
-  garbageBytes += size
-  if (garbageBytes < MOST_GARBAGE_BYTES) return
-  garbageBytes = 0
-  void new ArrayBuffer(2 ** 28)
-}
+import { noteGarbage } from './garbage'
 
 function createContext(): OffscreenCanvasRenderingContext2D {
   // The pixels go straight to the encoder, so a trip to the GPU would only cost time.
@@ -32,7 +19,7 @@ function resize(
 
 async function toJpeg({ canvas }: OffscreenCanvasRenderingContext2D): Promise<ArrayBuffer> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })
-  noteGarbage(blob)
+  noteGarbage(blob.size)
   return blob.arrayBuffer()
 }
 

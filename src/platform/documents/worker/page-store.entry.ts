@@ -1,6 +1,7 @@
 // The worker that writes drawn pages to app storage, so that those that draw never wait for it.
 import type { Jpeg, Stored, ToStore } from '@/platform/documents/protocol'
 import { fileHandle, folderHandle, splitPath } from '@/platform/files/opfs'
+import { noteGarbage } from './garbage'
 import type { WorkerFileHandle } from './storage'
 
 /** Each step down a path is a call to another process, so the last folder is kept. */
@@ -25,8 +26,7 @@ async function store({ path, bytes }: Jpeg): Promise<void> {
     throw error
   } finally {
     file.close()
-    // Frees the bytes now, and not at some later garbage collection.
-    bytes.transfer(0)
+    noteGarbage(bytes.byteLength)
   }
 }
 
