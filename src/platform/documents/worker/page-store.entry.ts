@@ -2,7 +2,7 @@
 import type { Jpeg, Stored, ToStore } from '@/platform/documents/protocol'
 import { fileHandle, folderHandle, splitPath } from '@/platform/files/opfs'
 import { noteGarbage } from './garbage'
-import type { WorkerFileHandle } from './storage'
+import { openFile } from './storage'
 
 /** Each step down a path is a call to another process, so the last folder is kept. */
 let last: { path: string; folder: Promise<FileSystemDirectoryHandle> } | undefined
@@ -18,7 +18,7 @@ function createFile(target: string): Promise<FileSystemFileHandle> {
 
 /** A failed write leaves the file empty, which counts as missing. */
 async function store({ path, bytes }: Jpeg): Promise<void> {
-  const file = await ((await createFile(path)) as WorkerFileHandle).createSyncAccessHandle()
+  const file = await openFile(await createFile(path), 'readwrite')
   try {
     if (file.write(bytes) !== bytes.byteLength) throw new DOMException('', 'QuotaExceededError')
   } catch (error) {

@@ -8,15 +8,28 @@ export interface ReadableFile {
   close(): void
 }
 
+interface OpenFile extends ReadableFile {
+  write(bytes: ArrayBuffer): number
+  truncate(size: number): void
+}
+
+type Mode = 'read-only' | 'readwrite'
+
 /** Only workers have this, so the app's DOM types lack it. */
-export interface WorkerFileHandle extends FileSystemFileHandle {
-  createSyncAccessHandle(options?: {
-    mode: 'read-only'
-  }): Promise<ReadableFile & { write(bytes: ArrayBuffer): number; truncate(size: number): void }>
+interface WorkerFileHandle extends FileSystemFileHandle {
+  createSyncAccessHandle(options: { mode: Mode }): Promise<OpenFile>
+}
+
+/** Chromium never answers for a handle that is garbage-collected while its file is being opened. */
+const opening = new Set<FileSystemFileHandle>()
+
+export function openFile(handle: FileSystemFileHandle, mode: Mode): Promise<OpenFile> {
+  opening.add(handle)
+  return (handle as WorkerFileHandle)
+    .createSyncAccessHandle({ mode })
+    .finally(() => opening.delete(handle))
 }
 
 /** Any number of workers may read a file at once. */
-export async function openToRead(path: string): Promise<ReadableFile> {
-  const handle = (await fileHandle(path)) as WorkerFileHandle
-  return handle.createSyncAccessHandle({ mode: 'read-only' })
-}
+export const openToRead = async (path: string): Promise<ReadableFile> =>
+  openFile(await fileHandle(path), 'read-only')
