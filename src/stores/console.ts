@@ -1,6 +1,6 @@
 // What the presenter has open on their own screen during a show. None of it reaches the output.
 import { create } from 'zustand'
-import { showMode } from '@/lib/show/selectors'
+import { currentId, showMode } from '@/lib/show/selectors'
 import { dispatch, useShow } from './show'
 
 export type Panel = 'tools' | 'slides' | 'timer' | 'end' | 'keypad'
@@ -66,10 +66,24 @@ export function toggleTools(): void {
 }
 
 /** Puts away what was for the slide that has just gone. */
-export function leaveSlide(): void {
+function leaveSlide(): void {
   hideBar()
   useConsole.setState({ drawing: false, keysToPage: false })
   if (useConsole.getState().panel === 'keypad') closePanel()
+}
+
+/**
+ * Does so at each move until the result is called. The console is drawn a moment after a move, and
+ * the very next key must already be the show's again.
+ */
+export function tidyAfterSlides(): () => void {
+  const stop = useShow.subscribe(({ show }, { show: before }) => {
+    if (show && before && currentId(show) !== currentId(before)) leaveSlide()
+  })
+  return () => {
+    stop()
+    leaveSlide()
+  }
 }
 
 /** The laser and the highlight both take the finger, so one puts the other away. */

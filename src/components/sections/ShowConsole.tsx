@@ -15,10 +15,10 @@ import { useGuardedExit } from '@/hooks/useGuardedExit'
 import { useShowKeys } from '@/hooks/useShowKeys'
 import { above, consoleLayout } from '@/lib/console/layout'
 import { placed } from '@/lib/geometry/rect'
-import { currentId, currentPageId, showAspect, showMode } from '@/lib/show/selectors'
+import { currentPageId, showAspect, showMode } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dialogs } from '@/platform/dialog'
-import { closePanel, leaveSlide, togglePanel, useConsole } from '@/stores/console'
+import { closePanel, tidyAfterSlides, togglePanel, useConsole } from '@/stores/console'
 import { dispatch, useShow } from '@/stores/show'
 import { output, space, usePalette } from '@/tokens/theme'
 import type { Size } from '@/types/geometry'
@@ -33,11 +33,10 @@ export function ShowConsole({ show, screen }: { show: Show; screen: Size }): Rea
   const mode = showMode(show)
   const single = mode === 'single'
   const pageId = currentPageId(show)
-  const onStage = currentId(show)
 
   useShowKeys(pageId)
   useGestureController(dispatch, () => useShow.getState().show?.zoom?.scale ?? 1)
-  useEffect(() => leaveSlide, [onStage])
+  useEffect(() => tidyAfterSlides(), [])
   useEffect(() => closePanel, [mode])
   // Android's back is also a swipe from the edge, which is too easy to make by accident.
   const leave = useGuardedExit(true, () => (panel ? closePanel() : togglePanel('end')))
