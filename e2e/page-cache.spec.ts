@@ -108,15 +108,18 @@ test('a missing PDF is named on the phone, and the output stays neutral', async 
 
 const painters = (phone) => phone.workers().filter((worker) => worker.url().endsWith('/pdf.js'))
 
-async function leaveNoRoomForPages(phone) {
+async function inPageStore(phone, script) {
   const store = () => phone.workers().find((worker) => worker.url().endsWith('/page-store.js'))
   await expect.poll(store).toBeTruthy()
-  await store().evaluate(() => {
+  await store().evaluate(script)
+}
+
+const leaveNoRoomForPages = (phone) =>
+  inPageStore(phone, () => {
     FileSystemSyncAccessHandle.prototype.write = () => {
       throw new DOMException('', 'QuotaExceededError')
     }
   })
-}
 
 test('a show draws the pages that it lacks even on a full disk', async ({ app: { phone } }) => {
   await importDeck(phone, await makePdf(4))
@@ -171,6 +174,31 @@ for (const [work, method] of Object.entries(CRASHES)) {
     })
     expect(await finishImports(phone)).toBeNull()
     expect(await cachedPages(phone)).toHaveLength(30)
+  })
+}
+
+const STORE_TROUBLES = {
+  crashes: 'FileSystemSyncAccessHandle.prototype.write = () => { throw new Error("Crash") }',
+  hangs: 'FileSystemFileHandle.prototype.createSyncAccessHandle = () => new Promise(() => {})',
+}
+
+for (const [trouble, script] of Object.entries(STORE_TROUBLES)) {
+  test(`a worker that ${trouble} while storing is replaced, and no page is lost`, async ({
+    app: { phone },
+  }) => {
+    await phone.clock.install()
+    await createDeck(phone)
+    await pickFiles(phone, await makePdf(20), async () => {
+      await addSlide(phone, 'PDF')
+      await inPageStore(phone, `void (${script})`)
+    })
+    if (trouble === 'hangs') {
+      await expect(phone.getByText('0 of 20 pages ready')).toBeVisible()
+      await phone.waitForTimeout(2000)
+      await phone.clock.fastForward(30_000)
+    }
+    expect(await finishImports(phone)).toBeNull()
+    expect(await cachedPages(phone)).toHaveLength(20)
   })
 }
 

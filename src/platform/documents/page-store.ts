@@ -1,24 +1,27 @@
-// Puts drawn pages in the desktop's storage, through a worker that lives as long as the app.
+// Puts drawn pages in the desktop's storage, through a worker that stays for as long as it works.
 import { hold } from '@/platform/files/held'
-import type { Jpeg, Stored, ToStore } from './protocol'
+import type { Jpeg } from './protocol'
+import { WatchedWorker } from './watched-worker'
 
-let worker: Worker | undefined
-let lastId = 0
-const writes = new Map<number, (outcome: Stored) => void>()
+let worker: WatchedWorker<Jpeg> | undefined
 
-export function startPageStore(): Worker {
-  worker ??= new Worker('/scripts/page-store.js')
-  worker.onmessage = ({ data }: MessageEvent<Stored>) => writes.get(data.id)?.(data)
+export function startPageStore(): WatchedWorker<Jpeg> {
+  if (!worker || worker.ended) worker = new WatchedWorker('/scripts/page-store.js')
   return worker
 }
 
-async function store({ path, bytes }: Jpeg): Promise<void> {
-  const id = ++lastId
-  hold(path, bytes)
-  startPageStore().postMessage({ id, path, bytes } satisfies ToStore, [bytes])
-  const { error } = await new Promise<Stored>((hear) => writes.set(id, hear))
-  writes.delete(id)
-  if (error) throw error
+async function store(jpeg: Jpeg): Promise<void> {
+  const first = startPageStore()
+  hold(jpeg.path, jpeg.bytes)
+  try {
+    await first.exchange(jpeg)
+  } catch (error) {
+    if (!first.ended) throw error
+    await startPageStore().exchange(jpeg)
+  } finally {
+    // The garbage collector would first let a whole deck's pictures pile up.
+    jpeg.bytes.transfer(0)
+  }
 }
 
 export async function storeJpegs(jpegs: Jpeg[]): Promise<void> {

@@ -1,4 +1,4 @@
-// What the app and its PDF workers say to each other. A worker answers its requests in order.
+// What the app and its workers say to each other. A worker answers its requests in order.
 import type { Size } from '@/types/geometry'
 import type { DocumentFault, RenderOptions } from './types'
 
@@ -32,7 +32,3 @@ export interface Answers {
 }
 
 export type Reply = { value: unknown } | { fault: DocumentFault } | { crash: string }
-
-/** These two are to and from the worker that stores pages, which answers in any order. */
-export type ToStore = Jpeg & { id: number }
-export type Stored = { id: number; error?: unknown }

@@ -1,6 +1,7 @@
 // The worker that writes drawn pages to app storage, so that those that draw never wait for it.
-import type { Jpeg, Stored, ToStore } from '@/platform/documents/protocol'
+import type { Jpeg, Reply } from '@/platform/documents/protocol'
 import { fileHandle, folderHandle, splitPath } from '@/platform/files/opfs'
+import { failure } from './failure'
 import { noteGarbage } from './garbage'
 import { openFile } from './storage'
 
@@ -18,7 +19,8 @@ function createFile(target: string): Promise<FileSystemFileHandle> {
 
 /** A failed write leaves the file empty, which counts as missing. */
 async function store({ path, bytes }: Jpeg): Promise<void> {
-  const file = await openFile(await createFile(path), 'readwrite')
+  // Not for itself alone, since a worker that was ended may still have the file open.
+  const file = await openFile(await createFile(path), 'readwrite-unsafe')
   try {
     if (file.write(bytes) !== bytes.byteLength) throw new DOMException('', 'QuotaExceededError')
   } catch (error) {
@@ -30,7 +32,10 @@ async function store({ path, bytes }: Jpeg): Promise<void> {
   }
 }
 
-self.onmessage = async ({ data }: MessageEvent<ToStore>) => {
-  const error = await store(data).catch((reason: unknown) => reason)
-  self.postMessage({ id: data.id, error } satisfies Stored)
+let replied = Promise.resolve()
+
+// The writes overlap, and only the replies wait their turn.
+self.onmessage = ({ data }: MessageEvent<Jpeg>) => {
+  const reply = store(data).then((value): Reply => ({ value }), failure)
+  replied = replied.then(async () => self.postMessage(await reply))
 }

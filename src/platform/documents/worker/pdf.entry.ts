@@ -8,10 +8,10 @@ import type {
   Reply,
   Request,
 } from '@/platform/documents/protocol'
-import { DocumentError } from '@/platform/documents/types'
 import { measurePages, openPdf, type OpenPdf } from './document'
 import { drawPage } from './draw'
 import { encodePage, encodeThumbnail } from './encode'
+import { failure } from './failure'
 import { supplyFonts } from './fonts'
 import { startPdfium, type Pdfium } from './pdfium'
 import { rehearsalPdf } from './rehearsal'
@@ -75,9 +75,6 @@ async function answer(request: Request): Promise<Answers[Request['kind']]> {
       if (current?.file === request.file) close()
   }
 }
-
-const failure = (error: unknown): Reply =>
-  error instanceof DocumentError ? { fault: error.fault } : { crash: String(error) }
 
 async function reply(request: Request): Promise<void> {
   try {

@@ -13,7 +13,7 @@ interface OpenFile extends ReadableFile {
   truncate(size: number): void
 }
 
-type Mode = 'read-only' | 'readwrite'
+type Mode = 'read-only' | 'readwrite-unsafe'
 
 /** Only workers have this, so the app's DOM types lack it. */
 interface WorkerFileHandle extends FileSystemFileHandle {
