@@ -1,5 +1,8 @@
 // The cache of what screens have read. Every commit refreshes the queries that it outdates.
-import { QueryClient } from '@tanstack/react-query'
+import { notifyManager, QueryClient } from '@tanstack/react-query'
+
+// With a timer for each, the rows of a list that one query fills would be drawn one by one.
+notifyManager.setScheduler(queueMicrotask)
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -1,6 +1,6 @@
 // The app's repository, on expo-sqlite.
 import { randomUUID } from 'expo-crypto'
-import { openDatabaseAsync } from 'expo-sqlite'
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite'
 import { createRepository } from './create-repository'
 import { queryClient } from './query-client'
 import type { SqlConnection, SqlValue } from './sql'
@@ -8,15 +8,21 @@ import { makeRoom, removeStoredFiles } from './stored-files'
 
 async function connect(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('presentations.db')
+  const prepared = new Map<string, SQLiteStatement>()
   return {
     exec: (sql) => database.execAsync(sql),
     async all<Row>(sql: string, params: readonly SqlValue[] = []) {
-      const statement = await database.prepareAsync(sql)
+      const statement = prepared.get(sql) ?? (await database.prepareAsync(sql))
+      // It is kept again only once it has run to its end.
+      prepared.delete(sql)
       try {
-        return await (await statement.executeAsync<Row>([...params])).getAllAsync()
-      } finally {
-        // After a failure this fails too, and would hide the error that names the cause.
+        const rows = await (await statement.executeAsync<Row>([...params])).getAllAsync()
+        prepared.set(sql, statement)
+        return rows
+      } catch (error) {
+        // This fails too, and would hide the error that names the cause.
         await Promise.allSettled([statement.finalizeAsync()])
+        throw error
       }
     },
   }

@@ -1,7 +1,15 @@
 // The slides table. Order is a fractional `position`, so an insert or move writes only its own rows.
 import type { Slide } from '@/types/deck'
 import { PRESETS_JSON } from './presets'
-import { insertRows, jsonFields, selectJson, updateRow, type TableContext } from './sql'
+import {
+  givenField,
+  insertRows,
+  jsonFields,
+  selectJson,
+  updateRow,
+  WITH_GIVEN,
+  type TableContext,
+} from './sql'
 import type { SlideTable } from './types'
 
 const PLAIN = [
@@ -136,8 +144,8 @@ export function slideTable({ sql, newId, now, changed }: TableContext): SlideTab
       const names = EDITABLE.filter((name) => name in (patches[0] ?? {}))
       if (names.length === 0) return
       await sql.all(
-        `UPDATE slides SET ${names.map((name) => `${name} = patch.value ->> '${name}'`).join()}
-         FROM json_each(?) AS patch WHERE slides.id = patch.value ->> 'id'`,
+        `${WITH_GIVEN} UPDATE slides SET ${names.map((name) => `${name} = ${givenField(name)}`).join()}
+         FROM given WHERE slides.id = ${givenField('id')}`,
         [JSON.stringify(patches)],
       )
       await touchSlides(patches.map((patch) => patch.id))

@@ -44,6 +44,12 @@ export async function updateRow(
   ])
 }
 
+/** The table `given`, of the objects in a JSON parameter. Each is parsed once, not for every field. */
+export const WITH_GIVEN =
+  'WITH given AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(?))'
+
+export const givenField = (name: string): string => `given.row ->> '$.${name}'`
+
 /** Inserts any number of rows in one statement, and gives how many went in. */
 export async function insertRows(
   sql: SqlConnection,
@@ -52,9 +58,9 @@ export async function insertRows(
   rows: readonly object[],
   onConflict = '',
 ): Promise<number> {
-  const values = columns.map((name) => `value ->> '${name}'`).join()
   await sql.all(
-    `INSERT INTO ${table} (${columns.join()}) SELECT ${values} FROM json_each(?) WHERE true ${onConflict}`,
+    `${WITH_GIVEN} INSERT INTO ${table} (${columns.join()})
+     SELECT ${columns.map(givenField).join()} FROM given WHERE true ${onConflict}`,
     [JSON.stringify(rows)],
   )
   const [result] = await sql.all<{ count: number }>('SELECT changes() AS count')
