@@ -1,9 +1,10 @@
 // Reads of presentations and slides. They refresh by themselves after any write to the repository.
 import { useIsFocused } from '@react-navigation/native'
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { queryOptions, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { libraryQuery } from '@/data/queries'
 import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
+import { FIRST_LISTED } from '@/lib/deck/limits'
 import { reportFailure } from '@/stores/toasts'
 import type { Presentation, PresentationSummary, Slide } from '@/types/deck'
 
@@ -23,6 +24,17 @@ async function readSlide(id: string): Promise<Slide | null> {
   return (await batch.slides).find((slide) => slide.id === id) ?? null
 }
 
+const slideQuery = (id: string | undefined) =>
+  queryOptions({ queryKey: ['slide', id], queryFn: id ? () => readSlide(id) : skipToken })
+
+/** Its first slides are read too, so that the Editor does not draw their rows empty first. */
+async function readPresentation(id: string): Promise<Presentation | null> {
+  const deck = await repository.presentations.get(id)
+  const first = deck?.slideIds.slice(0, FIRST_LISTED) ?? []
+  await Promise.all(first.map((slideId) => queryClient.prefetchQuery(slideQuery(slideId))))
+  return deck
+}
+
 export function useLibrary(): UseQueryResult<PresentationSummary[]> {
   return useQuery({ ...libraryQuery, subscribed: useIsFocused() })
 }
@@ -30,13 +42,13 @@ export function useLibrary(): UseQueryResult<PresentationSummary[]> {
 export function usePresentation(id: string): UseQueryResult<Presentation | null> {
   return useQuery({
     queryKey: ['presentation', id],
-    queryFn: () => repository.presentations.get(id),
+    queryFn: () => readPresentation(id),
     subscribed: useIsFocused(),
   })
 }
 
 export function useSlide(id: string | undefined): UseQueryResult<Slide | null> {
-  return useQuery({ queryKey: ['slide', id], queryFn: id ? () => readSlide(id) : skipToken })
+  return useQuery(slideQuery(id))
 }
 
 /** Shows the new order at once, since a dropped row must not jump back while it is saved. */

@@ -1,5 +1,6 @@
 // Still pictures for whoever shows or exports them. PDF pages are drawn when first needed.
 import { beforeFileRemoval } from '@/data/stored-files'
+import { FIRST_LISTED } from '@/lib/deck/limits'
 import { isStorageFull } from '@/lib/errors'
 import { WHOLE } from '@/lib/geometry/rect'
 import { detailDrawing, pageDrawing, thumbnailDrawing } from '@/lib/pictures/plan'
@@ -13,9 +14,7 @@ import { forgetPdf, MissingPdfError } from './pictures-documents'
 export { openPdf, pdfPassword } from './pictures-documents'
 
 /** Redrawing a progress bar for every page would cost a good part of drawing the page. */
-const PROGRESS_MS = 200
-/** The Editor shows about this many of an import's pages as they arrive. */
-const FIRST_LISTED = 12
+const PROGRESS_MS = 400
 
 const queue = createRenderQueue(documents.concurrency, documents.backlog)
 /** Nothing may be drawn from these again: it would bring their cache folders back. */
@@ -137,6 +136,9 @@ export async function renderPages(
     onProgress?.(done)
   }
 
-  await Promise.all(sources.map(render))
+  const steps = sources.map((source, index) => () => render(source, index))
+  // Of two cores, the Editor needs one to list the slides, which takes about as long as a page.
+  if (documents.takesEveryCore && documents.concurrency <= 2) await steps.shift()?.()
+  await Promise.all(steps.map((step) => step()))
   return failed.sort((a, b) => a - b)
 }

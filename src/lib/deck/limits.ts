@@ -10,3 +10,6 @@ export const LIMITS = {
 
 /** The longer side, in pixels, of a stored thumbnail. */
 export const THUMBNAIL_SIDE = 480
+
+/** The Editor shows about this many slides when it opens. */
+export const FIRST_LISTED = 12

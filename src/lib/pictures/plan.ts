@@ -1,11 +1,11 @@
 // Which drawing of a PDF page answers a wish for a picture: its pixels and its name in the cache.
+import { THUMBNAIL_SIDE } from '@/lib/deck/limits'
 import { clamp, WHOLE } from '@/lib/geometry/rect'
 import type { Rect, Size } from '@/types/geometry'
 import type { PageSource, PictureWant } from '@/types/picture'
 
 /** Pixels on the longer side of a page's kept picture. */
 export const PAGE_SIDE = 1920
-const THUMBNAIL_SIDE = PAGE_SIDE / 4
 export const JPEG_QUALITY = 0.9
 
 /** No drawing is larger, whatever the page or the display: 48 MB while it is made. */

@@ -37,11 +37,14 @@ interface Entry extends Job, Waiting {
 
 export function createRenderQueue(slots: number, backlog = 0): RenderQueue {
   const entries = new Map<string, Entry>()
+  let running = 0
   let shows = 0
   let place: PagePlace | null = null
 
   async function start(entry: Entry): Promise<void> {
+    running += 1
     const [outcome] = await Promise.allSettled([entry.work()])
+    running -= 1
     entries.delete(entry.key)
     for (const claim of entry.claims) {
       if (outcome.status === 'fulfilled') claim.resolve()
@@ -51,8 +54,8 @@ export function createRenderQueue(slots: number, backlog = 0): RenderQueue {
   }
 
   function fill(): void {
+    if (running >= slots + backlog) return
     const waiting = [...entries.values()].filter((entry) => !entry.running)
-    const running = entries.size - waiting.length
     const next = pickNext(waiting, { slots, backlog, running, showing: shows > 0, place })
     if (!next) return
     next.running = start(next)

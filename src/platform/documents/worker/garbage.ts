@@ -1,5 +1,5 @@
 // Makes a worker collect its used JPEGs in time. Left alone, it lets a whole deck's pile up.
-const MOST_BYTES = 2_000_000
+const MOST_BYTES = 4_000_000
 
 let garbage = 0
 
