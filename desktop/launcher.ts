@@ -28,7 +28,12 @@ const WINDOW_FLAGS = [
   '--no-first-run',
   '--no-default-browser-check',
   '--disable-popup-blocking',
-  '--disable-features=Translate',
+  // The only traffic is that of the pages.
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-domain-reliability',
+  '--disable-sync',
+  '--disable-features=Translate,OptimizationHints,MediaRouter,AutofillServerCommunication',
   // The app deals with a page that hangs, and the browser's own dialog would show on the output.
   '--disable-hang-monitor',
   '--hide-crash-restore-bubble',
