@@ -245,7 +245,7 @@ test('a render error leaves the output black, and the show goes on from the same
 test.describe('on a laptop with a projector', () => {
   test.use({ appOptions: { screens: '{0,0 1280x800}{1280,0 1024x768}' } })
 
-  test('the output opens full-screen on the other screen, with no cursor', async ({
+  test('the output opens full-screen on the other screen, with no cursor, and follows its cable', async ({
     app: { phone },
   }) => {
     await createDeck(phone)
@@ -266,5 +266,14 @@ test.describe('on a laptop with a projector', () => {
       .poll(() => output.getByTestId('stage').boundingBox())
       .toMatchObject({ width: 1024, height: 768 })
     await expect(output.locator('body')).toHaveCSS('cursor', 'none')
+
+    const devtools = await phone.context().newCDPSession(phone)
+    const { screenInfos } = await devtools.send('Emulation.getScreenInfos')
+    const { id: screenId, left, top, width, height } = screenInfos.at(-1)
+    await devtools.send('Emulation.removeScreen', { screenId })
+    await expectMode(phone, 'single')
+    await devtools.send('Emulation.addScreen', { left, top, width, height })
+    await expectMode(phone, 'dual')
+    await expect.poll(place).toMatchObject({ state: 'fullscreen', left })
   })
 })

@@ -13,5 +13,5 @@ test('Match display takes the shape of a display that no show is holding', async
   expect(result.current).toBe(16 / 9)
 
   await rerender('16:9')
-  expect(hardware.isDisplayHeld()).toBe(false)
+  await waitFor(() => expect(hardware.isDisplayHeld()).toBe(false), { timeout: 4000 })
 })

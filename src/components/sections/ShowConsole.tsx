@@ -19,6 +19,7 @@ import { currentPageId, showAspect, showMode } from '@/lib/show/selectors'
 import type { Show } from '@/lib/show/types'
 import { dialogs } from '@/platform/dialog'
 import { closePanel, tidyAfterSlides, togglePanel, useConsole } from '@/stores/console'
+import { useOutput } from '@/stores/output'
 import { dispatch, useShow } from '@/stores/show'
 import { output, space, usePalette } from '@/tokens/theme'
 import type { Size } from '@/types/geometry'
@@ -30,6 +31,7 @@ export function ShowConsole({ show, screen }: { show: Show; screen: Size }): Rea
   const { top, bottom, left, right } = useSafeAreaInsets()
   const panel = useConsole((state) => state.panel)
   const systemKeyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0))
+  const hasDisplay = useOutput(({ display }) => display !== null)
   const mode = showMode(show)
   const single = mode === 'single'
   const pageId = currentPageId(show)
@@ -40,7 +42,7 @@ export function ShowConsole({ show, screen }: { show: Show; screen: Size }): Rea
   useEffect(() => closePanel, [mode])
   // Android's back is also a swipe from the edge, which is too easy to make by accident.
   const leave = useGuardedExit(true, () => (panel ? closePanel() : togglePanel('end')))
-  const onEnd = (): void => (mode === 'dual' ? togglePanel('end') : leave())
+  const onEnd = (): void => (hasDisplay ? togglePanel('end') : leave())
 
   const whole = { x: 0, y: 0, w: screen.width, h: screen.height }
   const safe = { x: left, y: top, w: whole.w - left - right, h: whole.h - top - bottom }
@@ -85,9 +87,7 @@ export function ShowConsole({ show, screen }: { show: Show; screen: Size }): Rea
       {panel === 'end' && (
         <ConfirmSheet
           title="End the show?"
-          message={
-            mode === 'dual' ? 'The audience’s display may then show this screen.' : undefined
-          }
+          message={hasDisplay ? 'The audience’s display may then show this screen.' : undefined}
           confirmLabel="End show"
           onConfirm={leave}
           onClose={closePanel}

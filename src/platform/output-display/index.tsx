@@ -4,8 +4,12 @@ import { useSyncExternalStore, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { DisplayInfo, DisplayWindow } from './types'
 
+/** The screen that held the display, with its notes, takes a moment to slide away. */
+const LEAVING_MS = 700
+
 let display: DisplayInfo | null = null
 let held = false
+let leaving: ReturnType<typeof setTimeout> | undefined
 const listeners = new Set<() => void>()
 
 function setDisplay(next: DisplayInfo | null): void {
@@ -21,10 +25,19 @@ nativeOutputDisplay.addListener('onOutputChange', ({ output }) => {
   setDisplay({ size: { width, height }, pixelRatio })
 })
 
-function setHeld(next: boolean): void {
-  held = next
-  void nativeOutputDisplay.setHeld(next)
-  if (!next) setDisplay(null)
+function hold(): void {
+  held = true
+  clearTimeout(leaving)
+  void nativeOutputDisplay.setHeld(true)
+}
+
+function release(): void {
+  clearTimeout(leaving)
+  leaving = setTimeout(() => {
+    held = false
+    void nativeOutputDisplay.setHeld(false)
+    setDisplay(null)
+  }, LEAVING_MS)
 }
 
 const current = (): DisplayInfo | null => display
@@ -54,8 +67,8 @@ const styles = StyleSheet.create({
 export const displayWindow: DisplayWindow = {
   current,
   subscribe,
-  hold: () => setHeld(true),
-  release: () => setHeld(false),
+  hold,
+  release,
   open: null,
   Portal,
 }

@@ -1,12 +1,15 @@
-// The external display on the desktop: a second window. Closing it is an unplug.
+// The external display on the desktop: a second window. Closing it is an unplug, and so is
+// the loss of its screen.
 import { createPortal } from 'react-dom'
-import { openOutputWindow } from './output-window'
+import { openOutputWindow, otherScreen } from './output-window'
 import type { DisplayInfo, DisplayWindow } from './types'
 
 let output: Window | null = null
 let display: DisplayInfo | null = null
 let opening: Promise<void> | null = null
 let held = false
+/** `lost` while the output is closed for want of the screen that it had. */
+let projector: 'none' | 'there' | 'lost' = 'none'
 const listeners = new Set<() => void>()
 
 function setOutput(next: Window | null): void {
@@ -25,7 +28,9 @@ function close(): void {
 }
 
 async function open(): Promise<void> {
-  const opened = await openOutputWindow()
+  const screen = await otherScreen()
+  projector = screen ? 'there' : 'none'
+  const opened = await openOutputWindow(screen)
   if (!opened || !held) return opened?.close()
   opened.addEventListener('resize', () => output === opened && setOutput(opened))
   opened.addEventListener('pagehide', () => output === opened && close())
@@ -34,6 +39,17 @@ async function open(): Promise<void> {
 
 // With the app gone, the window would show its last slide for ever.
 window.addEventListener('pagehide', close)
+
+// The system would move the output's window over the presenter's.
+chrome.system.display.onDisplayChanged.addListener(async () => {
+  const there = (await chrome.system.display.getInfo()).length > 1
+  if (there && projector === 'lost') return displayWindow.open!()
+  if (there) projector = 'there'
+  else if (projector === 'there') {
+    projector = output ? 'lost' : 'none'
+    close()
+  }
+})
 
 export const displayWindow: DisplayWindow = {
   current: () => display,
@@ -46,6 +62,7 @@ export const displayWindow: DisplayWindow = {
   },
   release() {
     held = false
+    projector = 'none'
     close()
   },
   async open() {

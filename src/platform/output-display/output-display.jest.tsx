@@ -5,9 +5,12 @@ import { displayWindow } from '.'
 
 const settle = () => act(async () => undefined)
 
+jest.useFakeTimers()
+
 afterEach(async () => {
   await act(async () => {
     displayWindow.release()
+    jest.runOnlyPendingTimers()
     hardware.unplugDisplay()
   })
 })
@@ -19,6 +22,9 @@ test('a display that is there already is taken by hold and given back by release
   await settle()
   expect(displayWindow.current()).toEqual({ size: { width: 640, height: 360 }, pixelRatio: 3 })
   displayWindow.release()
+  // Not while the screen with the notes is still sliding away.
+  expect(hardware.isDisplayHeld()).toBe(true)
+  jest.runOnlyPendingTimers()
   expect(displayWindow.current()).toBeNull()
   expect(hardware.isDisplayHeld()).toBe(false)
 })

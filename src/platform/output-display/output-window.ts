@@ -3,7 +3,7 @@ const OPEN_POLL_MS = 20
 const SIZE = { width: 960, height: 540 }
 
 /** A display that is not the one with the app's window on it. */
-async function otherScreen(): Promise<chrome.system.display.Bounds | undefined> {
+export async function otherScreen(): Promise<chrome.system.display.Bounds | undefined> {
   const x = window.screenX + window.outerWidth / 2
   const y = window.screenY + window.outerHeight / 2
   const screens = (await chrome.system.display.getInfo()).map(({ bounds }) => bounds)
@@ -52,8 +52,9 @@ async function fillScreen(output: Window, screen: chrome.system.display.Bounds):
 }
 
 /** Null when the window was closed before it was ready. */
-export async function openOutputWindow(): Promise<Window | null> {
-  const screen = await otherScreen()
+export async function openOutputWindow(
+  screen?: chrome.system.display.Bounds,
+): Promise<Window | null> {
   const output = await openApart()
   if (!output) return null
   copyStyles(output)
