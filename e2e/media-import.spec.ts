@@ -1,5 +1,5 @@
-import { createDeck, slideCount, slideRow } from './driver/deck'
-import { importFile } from './driver/import'
+import { button, createDeck, slideCount, slideRow } from './driver/deck'
+import { finishImports, importFile, startImport } from './driver/import'
 import { makeImage, makeTurnedPhoto, makeVideo } from './driver/make-media'
 import { temporaryFile } from './driver/make-pdf'
 import { colourOn, COLOURS, plugDisplay } from './driver/output'
@@ -52,4 +52,17 @@ test('a file that cannot be shown is refused by name, and spoils no other', asyn
   )
   await expect(phone.getByText('bad.mp4')).toBeVisible()
   await expect.poll(() => slideCount(phone)).toBe(2)
+})
+
+test('a video whose decoder stalls can be cancelled', async ({ app: { phone } }) => {
+  await createDeck(phone)
+  const stalled = phone.evaluate(
+    () =>
+      new Promise((tell) => (HTMLVideoElement.prototype.requestVideoFrameCallback = () => tell())),
+  )
+  await startImport(phone, makeVideo(temporaryFile('a.webm', ''), [COLOURS.red]))
+  await stalled
+  await button(phone, 'Cancel').click()
+  expect(await finishImports(phone)).toBeNull()
+  expect(await slideCount(phone)).toBe(0)
 })

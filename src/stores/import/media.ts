@@ -4,10 +4,12 @@ import { copyExtension, extensionOf, titleFromFileName } from '@/lib/deck/file-n
 import { refuseWith } from '@/lib/errors'
 import { PAGE_SIDE } from '@/lib/pictures/plan'
 import { media } from '@/platform/media'
+import { whenAborted } from './abort'
 import type { Importer } from './types'
 
 /** Twice the width of a full HD output, so that a crop still has pixels to show. */
 const KEPT_SIDE = 4096
+const DECODE_LIMIT_MS = 30_000
 
 const badImage = refuseWith(
   'This image cannot be shown: it is damaged, or in a format that this device cannot read. Save it as JPEG or PNG.',
@@ -15,6 +17,15 @@ const badImage = refuseWith(
 const badVideo = refuseWith(
   'This video cannot be played: it is damaged, or in a format that this device cannot read. Save it as MP4 (H.264).',
 )
+
+/** A decoder may stall without a word, and the deck's other files wait behind this one. */
+function unlessStalled<T>(decoding: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(reject, DECODE_LIMIT_MS, new Error('The decoder stalled.'))
+    void whenAborted(signal).then(reject)
+    decoding.finally(() => clearTimeout(timer)).then(resolve, reject)
+  })
+}
 
 export const importImage: Importer = async (file, task) => {
   let sourceRef = await task.copyIn(extensionOf(file))
@@ -37,9 +48,8 @@ export const importImage: Importer = async (file, task) => {
 export const importVideo: Importer = async (file, task) => {
   const sourceRef = await task.copyIn(extensionOf(file))
   const [stillRef, thumbRef] = [task.newFile('jpg'), task.newFile('jpg')]
-  const size = await media
-    .copyFirstFrame(sourceRef, { target: stillRef, maxSide: PAGE_SIDE })
-    .catch(badVideo)
+  const still = media.copyFirstFrame(sourceRef, { target: stillRef, maxSide: PAGE_SIDE })
+  const size = await unlessStalled(still, task.signal).catch(badVideo)
   await media.copyImage(stillRef, { target: thumbRef, maxSide: THUMBNAIL_SIDE })
   const video = { autoplay: false, loop: false, advanceAtEnd: false, lastPositionSec: 0 }
   await task.addSlides([
