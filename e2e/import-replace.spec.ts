@@ -89,3 +89,19 @@ test('pages without text are matched by their pictures', async ({ app: { phone }
   const output = await plugDisplay(phone, { width: 480, height: 270 })
   await expect.poll(() => colourOn(output)).toBe('lime')
 })
+
+test('a revision with notes is offered a split, though the old file had one wide page', async ({
+  app: { phone },
+}) => {
+  async function pdfOfWidths(...widths) {
+    const pdf = await PDFDocument.create()
+    for (const width of widths) pdf.addPage([width, 540]).drawText('Plan', { x: 60, y: 460 })
+    return temporaryFile('talk.pdf', await pdf.save())
+  }
+  await createDeck(phone)
+  await importFile(phone, await pdfOfWidths(960, 1920, 960))
+  await openSlide(phone, 1)
+  const revised = await pdfOfWidths(1920, 1920, 1920)
+  await pickFiles(phone, revised, () => button(phone, 'Replace PDF').click())
+  await expect(phone.getByRole('dialog')).toContainText(/notes/i)
+})

@@ -7,7 +7,7 @@ import type { Tables } from '@/data/types'
 import { SLIDE_PART } from '@/lib/deck/picture'
 import { planReplace, type RevisedPage } from '@/lib/pdf/replace-plan'
 import { UNREAD, type ReadPage } from '@/lib/pdf/slide-fields'
-import { isDoubleWide, sideFor } from '@/lib/pdf/split'
+import { pagesToSplit, sideFor } from '@/lib/pdf/split'
 import { describeFaults } from '@/lib/pdf/words'
 import { documents } from '@/platform/documents'
 import { files } from '@/platform/files'
@@ -85,6 +85,13 @@ async function swap(
   return summary
 }
 
+/** Undefined where the user has never been asked. */
+function chosenSide(slides: readonly Slide[]): NotesSide | undefined {
+  const split = slides.find(({ pdf }) => pdf && pdf.notesSide !== 'none')
+  if (split) return split.pdf!.notesSide
+  return pagesToSplit(slides.map(({ size }) => size!)).length > 0 ? 'none' : undefined
+}
+
 /** The importer that replaces the PDF behind `slide`. Other decks keep the old file. */
 export function replacePdfOf(slide: Slide): Importer {
   return async (file, task) => {
@@ -93,7 +100,7 @@ export function replacePdfOf(slide: Slide): Importer {
     const old = await repository.documents.get(slide.docId!)
     const deck = await repository.slides.list(slide.presentationId)
     const siblings = deck.filter(({ docId }) => docId === slide.docId)
-    const oldSide = siblings.find(({ size }) => isDoubleWide(size!))?.pdf?.notesSide
+    const oldSide = chosenSide(siblings)
     const notesSide = oldSide ?? (await chooseNotesSide(path, sizes, task))
     const pdf: AdmittedPdf = { path, name: file.name, kind: 'pdf', sizes, notesSide }
 
