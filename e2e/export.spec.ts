@@ -71,10 +71,13 @@ test('an unreachable page uses its last snapshot, and Cancel saves nothing', asy
   app: { phone },
   serve,
 }) => {
-  const pages = { '/': halves('yellow', 'yellow') }
+  const pages = { '/': halves('red', 'red') }
   const site = await serve(pages)
   await createDeck(phone)
   await addWebSlide(phone, site.url)
+  pages['/'] = halves('yellow', 'yellow')
+  await exportPdf(phone)
+  await goBack(phone)
   const downloads = []
   phone.on('download', (download) => downloads.push(download))
 

@@ -72,7 +72,7 @@ export async function exportDeck(
       else if (live && !fresh) result.outdated.push(number)
       return page ?? { kind: 'placeholder' }
     } finally {
-      if (fresh) await discardSnapshot(fresh)
+      if (fresh) await repository.slides.update(slide.id, fresh).catch(() => discardSnapshot(fresh))
     }
   }
 
