@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { dismissToast, setWarning, showToast, useToast } from './toasts'
+import { dismissToast, holdErrors, setWarning, showToast, useToast } from './toasts'
 
 test('a warning outlasts the toasts that come after it', () => {
   setWarning('Not saved')
@@ -8,4 +8,13 @@ test('a warning outlasts the toasts that come after it', () => {
   expect(useToast.getState()).toMatchObject({ toast: null, warning: { text: 'Not saved' } })
   dismissToast()
   expect(useToast.getState().warning).toBeNull()
+})
+
+test('an error that is held back outlasts the toast that comes after it', () => {
+  const release = holdErrors()
+  showToast('Not saved', 'error')
+  showToast('The controller disconnected')
+  dismissToast()
+  release()
+  expect(useToast.getState().warning.text).toBe('Not saved')
 })

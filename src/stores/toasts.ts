@@ -19,7 +19,11 @@ export function setWarning(text: string | null): void {
 }
 
 export function showToast(text: string, tone: Toast['tone'] = 'info'): void {
-  useToast.setState({ toast: { text, tone } })
+  useToast.setState(({ toast, warning, errorsHeld }) => ({
+    toast: { text, tone },
+    // An error that nobody has seen yet waits behind the new toast.
+    warning: warning ?? (errorsHeld && toast?.tone === 'error' ? toast : null),
+  }))
 }
 
 /** While an audience is watching this screen, an error waits until the result is called. */

@@ -40,7 +40,7 @@ export function SingleScreen({ show, safe, onEnd }: Props): ReactElement {
   }, [])
 
   useEffect(() => hideBar, [show.blank])
-  useEffect(() => (panel || bar ? undefined : holdErrors()), [panel, bar])
+  useEffect(() => (panel ? undefined : holdErrors()), [panel])
 
   if (panel === 'tools') return <ToolsOverlay show={show} safe={safe} onEnd={onEnd} />
   return (
