@@ -2,9 +2,10 @@
 import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite'
 import { createRepository } from './create-repository'
+import { makeRoom } from './full-disk'
 import { queryClient } from './query-client'
 import type { SqlConnection, SqlValue } from './sql'
-import { makeRoom, removeStoredFiles } from './stored-files'
+import { removeStoredFiles } from './stored-files'
 
 async function connect(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('presentations.db')

@@ -4,9 +4,7 @@ import { files } from '@/platform/files'
 import type { Repository } from './types'
 
 const FILES = 'files'
-const CACHE = 'cache'
-/** Enough for the journal of the largest change, such as deleting a deck of 3,000 slides. */
-const ROOM_BYTES = 8_000_000
+export const CACHE = 'cache'
 
 /** An import may not have committed these yet, so the sweep leaves them alone. */
 const madeInThisRun = new Set<string>()
@@ -35,23 +33,6 @@ export async function removeStoredFiles(paths: Iterable<string>): Promise<void> 
     await Promise.allSettled([...removalListeners].map((listener) => listener(path)))
     await Promise.allSettled([files.remove(path), files.remove(cacheFolder(path))])
   }
-}
-
-/** Gives up some of the cache, so that the database can write on a full disk. False if it is empty. */
-export async function makeRoom(): Promise<boolean> {
-  let freed = 0
-  for (const folder of await files.list(CACHE)) {
-    for (const name of await files.list(`${CACHE}/${folder}`)) {
-      const path = `${CACHE}/${folder}/${name}`
-      // An export is a folder, which has no size, and stays. So does a picture that is being written.
-      const size = await files.size(path).catch(() => null)
-      if (!size) continue
-      const [removal] = await Promise.allSettled([files.remove(path)])
-      if (removal.status === 'fulfilled') freed += size
-      if (freed >= ROOM_BYTES) return true
-    }
-  }
-  return freed > 0
 }
 
 /** Removes what an earlier run left behind when it was killed between a file and its commit. */

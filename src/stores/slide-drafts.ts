@@ -2,7 +2,7 @@
 import { create } from 'zustand'
 import { queryClient } from '@/data/query-client'
 import { repository } from '@/data/repository'
-import { spendReserve } from '@/data/reserve'
+import { spendReserve } from '@/data/full-disk'
 import { describeError, isStorageFull } from '@/lib/errors'
 import { askBeforeClosing } from '@/platform/closing'
 import type { Slide } from '@/types/deck'
@@ -27,10 +27,17 @@ askBeforeClosing(() => useSlideDrafts.getState().failure !== null)
 
 let saving = false
 
+/** A field with no draft shows this until the slide has been read again. */
+function showSaved(id: string, text: Draft): void {
+  const queryKey = ['slide', id]
+  if (!queryClient.setQueryData<Slide>(queryKey, (slide) => slide && { ...slide, ...text })) return
+  // Setting it has marked it fresh.
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' })
+}
+
 async function save(id: string, draft: Draft): Promise<void> {
   await repository.slides.update(id, draft)
-  // The field falls back on this as the draft goes, before the slide has been read again.
-  queryClient.setQueryData<Slide | null>(['slide', id], (slide) => slide && { ...slide, ...draft })
+  showSaved(id, draft)
   if (useSlideDrafts.getState().failure) {
     setWarning(null)
     if (!useToast.getState().errorsHeld) showToast('Your text is saved.')
@@ -71,4 +78,16 @@ export function editSlideText(id: string, edit: Draft): void {
     unsaved: { ...unsaved, [id]: { ...unsaved[id], ...edit } },
   }))
   if (!saving) void saveAll()
+}
+
+/**
+ * Call as a change to a slide's text is committed by something other than its fields. What is being
+ * typed there began from the text before, so it goes through the same `change`.
+ */
+export function rebaseDraft(before: Slide, change: (slide: Slide) => Required<Draft>): void {
+  const { id } = before
+  const draft = useSlideDrafts.getState().unsaved[id]
+  const { title, notes } = change({ ...before, ...draft })
+  if (draft) editSlideText(id, { title, notes })
+  else showSaved(id, { title, notes })
 }

@@ -10,6 +10,7 @@ import { fallbackTitle } from '@/lib/pdf/slide-fields'
 import { shorten } from '@/lib/pdf/text'
 import { files } from '@/platform/files'
 import { startTool } from '@/platform/workshop/start-tool'
+import { openPdf } from '@/stores/pictures'
 import { printDeck, slideCamera, type SlideCamera } from './deck-pictures'
 import { importStoredPdf } from './pdf'
 import type { Importer, ImportTask } from './types'
@@ -81,6 +82,7 @@ export const importDeck: Importer = async (file, task) => {
     const pdf = task.newFile('pdf')
     if (contents.kind === 'preview') await files.write(pdf, contents.pdf)
     else await printDeck(path, pdf).catch(unreadable)
+    await openPdf(pdf).catch(unreadable)
     await importStoredPdf(pdf, source, task)
   } catch (error) {
     if (error instanceof Error && error.message === UNREADABLE && !task.signal.aborted) {

@@ -54,7 +54,7 @@ async function boot(device = { disk: new Map(), sql: nodeConnection() }) {
   function startTool(_, path) {
     const readPage = step((page) => {
       const text = pagesOf(path)[page - 1]
-      return { title: text, text, notes: '', links: [] }
+      return { title: text, text, notes: app.pdfNotes ?? '', links: [] }
     })
     return { calls: { open: step(() => {}), readPage }, close() {}, isClosed: () => false }
   }
@@ -235,4 +235,26 @@ test('Cancel at any step never takes away a note that was typed before it', asyn
     return app
   }
   expect(await atEveryStep(STARTS[0].start, typeAndCancel, expectNote)).toEqual(['ab', 'axyzb'])
+})
+
+test('a key pressed at every step loses neither itself nor the notes of the PDF', async () => {
+  const app = await boot()
+  const { queryClient } = await import('@/data/query-client')
+  const { editSlideText, useSlideDrafts } = await import('../slide-drafts')
+  const presentationId = await app.repository.presentations.create('Talk')
+  Object.assign(app, { hungPage: 2, pdfNotes: 'From the PDF' })
+  app.queueImports([pdf('ab')], app.importPdf, { presentationId })
+  await settle()
+  const [slide] = await app.repository.slides.list(presentationId)
+  queryClient.setQueryData(['slide', slide.id], slide)
+  let keys = 0
+  app.onStep = () => {
+    const stored = queryClient.getQueryData(['slide', slide.id])
+    const { notes } = { ...stored, ...useSlideDrafts.getState().unsaved[slide.id] }
+    if (keys++ < 200) editSlideText(slide.id, { notes: `x${notes}` })
+  }
+  await app.loadPicture(slidePicture(slide), 'full', { urgency: 'shown' })
+  await settle()
+  const [{ notes }] = await app.repository.slides.list(presentationId)
+  expect(notes).toBe(`${'x'.repeat(200)}\n\nFrom the PDF`)
 })

@@ -3,6 +3,7 @@ import { repository } from '@/data/repository'
 import { pageFields } from '@/lib/pdf/slide-fields'
 import type { PageDetails } from '@/lib/pdf/types'
 import { describeFaults } from '@/lib/pdf/words'
+import { rebaseDraft } from '@/stores/slide-drafts'
 import { showToast } from '@/stores/toasts'
 import type { ImportedDocument, Slide } from '@/types/deck'
 import { whenAborted } from './abort'
@@ -18,21 +19,22 @@ let lastReading: Promise<unknown> = Promise.resolve()
 const viewOf = ({ pageNumber, pdf }: Slide): string => `${pageNumber} ${pdf!.notesSide}`
 
 /** Gives the numbers of the pages whose notes did not fit. */
-function saveBatch(
+async function saveBatch(
   { id: docId, originalName: fileName }: ImportedDocument,
   batch: ReadonlyMap<string, PageDetails>,
 ): Promise<number[]> {
-  return repository.transaction(async ({ slides }) => {
+  function fill(slide: Slide): ReturnType<typeof pageFields> {
+    const page = { pageNumber: slide.pageNumber!, notesSide: slide.pdf!.notesSide }
+    return pageFields(slide, { ...page, fileName, details: batch.get(viewOf(slide))! })
+  }
+  const before = await repository.transaction(async ({ slides }) => {
     // Listed afresh: the user may have typed on these slides, or duplicated their deck.
-    const filled = (await slides.ofDocument(docId)).flatMap((slide) => {
-      const details = batch.get(viewOf(slide))
-      if (!details) return []
-      const page = { pageNumber: slide.pageNumber!, notesSide: slide.pdf!.notesSide }
-      return { id: slide.id, ...page, ...pageFields(slide, { ...page, fileName, details }) }
-    })
-    await slides.updateMany(filled.map(({ id, fields }) => ({ id, ...fields })))
-    return filled.filter(({ cut }) => cut).map(({ pageNumber }) => pageNumber)
+    const found = (await slides.ofDocument(docId)).filter((slide) => batch.has(viewOf(slide)))
+    await slides.updateMany(found.map((slide) => ({ id: slide.id, ...fill(slide).fields })))
+    return found
   })
+  for (const slide of before) rebaseDraft(slide, (typed) => fill(typed).fields)
+  return before.filter((slide) => fill(slide).cut).map((slide) => slide.pageNumber!)
 }
 
 async function readDocument(docId: string, signal?: AbortSignal): Promise<string[]> {
