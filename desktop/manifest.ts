@@ -6,7 +6,7 @@ import { version } from '../package.json'
 const KEY =
   'MIIBIjANBgkqhkiG9w0BAQEFAAOCAQ8AMIIBCgKCAQEA7xt9der4LrQjS/bY9hB5MEl/XatjgKh05F+9JE28ijDr+IT7slfdmIpg1tYFX4+lHKpsFlBYS0Jhn+8K2JM3sAztpviyRpU1PvOxvKAcvrLtDneP2SCePEPHIapECvYujOlOmLjaau16ZDPmB6pzEHt0tBBZZIm9nE83WVs4chaQiTS68tlD8/rJ9o91qiCft++HVUFIhkI3cKgXzGnu2z4TMs+38iyqwtUXjDVeKVzNSawTi+Ks9Cya7+QGo884ASDguNb4rpOBKPCYXrHcnIUTFxh4e/2+Ns8p41VQjE1Hd0MO5UG8dVYKnpvjPDDvROi3eyGCwxRRks2LNGCGFwIDAQAB'
 
-export const EXTENSION_ID = createHash('sha256')
+const EXTENSION_ID = createHash('sha256')
   .update(Buffer.from(KEY, 'base64'))
   .digest('hex')
   .slice(0, 32)

@@ -12,7 +12,14 @@ import {
 } from './driver/deck'
 import { temporaryFile } from './driver/make-pdf'
 import { colourAt, colourName } from './driver/output'
-import { addressField, browsedPage, browseTo, clickInBrowser, openBrowser } from './driver/web'
+import {
+  addressField,
+  addWebSlide,
+  browsedPage,
+  browseTo,
+  clickInBrowser,
+  openBrowser,
+} from './driver/web'
 import { expect, test } from './fixtures'
 
 const OFFLINE = 'No connection; the page will load when online'
@@ -65,7 +72,23 @@ test('check 2: "Use as slide" adds the page with its title, position and picture
   await expect(addressField(phone)).toBeHidden()
   await goBack(phone)
   await expect(slideRow(phone, 1)).not.toContainText('report')
+  await expect(slideRow(phone, 1)).toContainText('My own title')
   await expect(slideRow(phone, 2)).toBeHidden()
+})
+
+test('a slide never has the title of a page that it has left', async ({
+  app: { phone },
+  serve,
+}) => {
+  const site = await serve({ '/': '<title>First</title>', '/slow': () => {} })
+  await createDeck(phone)
+  await addWebSlide(phone, site.url)
+  await openSlide(phone, 1)
+  await button(phone, 'Change page').click()
+  await browseTo(phone, site.url)
+  await addressField(phone).fill(`${site.url}/slow`)
+  await button(phone, 'Use as slide').click()
+  await expect(phone.getByRole('textbox', { name: 'Title' })).toHaveValue(new URL(site.url).host)
 })
 
 test('text that is no address is refused and kept', async ({ app: { phone } }) => {

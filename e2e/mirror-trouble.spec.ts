@@ -70,6 +70,12 @@ test('a forged stream runs no script and opens no page on the output', async ({
   expect(site.requests).not.toContain('GET /escaped')
 })
 
+/** The second slide is on another site, and so in another process. */
+async function presentBeforeCalmPage(phone, serve, site) {
+  const calm = await serve({ '/': 'Second slide' })
+  return presentPages(phone, site.url, calm.url.replace('127.0.0.1', 'localhost'))
+}
+
 test('one forged message of countless parts does not block Next', async ({
   app: { phone },
   serve,
@@ -83,8 +89,7 @@ test('one forged message of countless parts does not block Next', async ({
         setTimeout(() => fetch('/sent'), 500)
       }</script>`,
   })
-  const calm = await serve({ '/': 'Second slide' })
-  const output = await presentPages(phone, site.url, calm.url.replace('127.0.0.1', 'localhost'))
+  const output = await presentBeforeCalmPage(phone, serve, site)
   await expect(liveView(output)).toBeAttached()
   await clickInPage(phone, 'button')
   await expect.poll(() => site.requests).toContain('GET /sent')
@@ -110,8 +115,7 @@ test('a flood of forged messages and alerts does not block Next', async ({
         new Image().src = '/flooding?' + Math.random()
       }, 20)</script>`,
   })
-  const calm = await serve({ '/': 'Second slide' })
-  const output = await presentPages(phone, site.url, calm.url.replace('127.0.0.1', 'localhost'))
+  const output = await presentBeforeCalmPage(phone, serve, site)
   await expect.poll(() => site.requests.length).toBeGreaterThan(20)
   await expect(phone.getByTestId('position')).toHaveText('1 / 2')
   await button(phone, 'Next').click()

@@ -63,6 +63,20 @@ for (const mode of ['live', 'stream']) {
   })
 }
 
+test('a field in another site’s frame counts as typing', async ({ mirror, serve }) => {
+  const form = await serve({
+    '/': `${mirror.injected}<input style="position: fixed; inset: 0; width: 100%; height: 100%">`,
+  })
+  const site = await serve({
+    '/': `${mirror.injected}<p>Poll</p><iframe src="${form.url}"></iframe>`,
+  })
+  await mirror.present(site.url)
+  await mirror.leader.click('iframe')
+  await expect.poll(mirror.isTyping).toBe(true)
+  await mirror.leader.click('p')
+  await expect.poll(mirror.isTyping).toBe(false)
+})
+
 test('a tap reaches the server and the storage once', async ({ mirror, serve }) => {
   const site = await serve({
     '/worker.js': reply('text/javascript', `fetch('/by-worker', { method: 'POST' })`),

@@ -106,8 +106,9 @@ test('keys work from a page and its frames, type in its fields, and cannot be fo
   await expectTurnAndBack('PageDown')
 
   await test.step('a page always hears Esc, and the arrows too when it is given them', async () => {
-    await button(phone, 'Keys to page').click()
     await focusPage(0.85, page.locator('body'))
+    await button(phone, 'Keys to page').click()
+    await expect.poll(() => page.locator('body').evaluate(() => document.hasFocus())).toBe(true)
     await page.locator('body').evaluate(() => (heard.length = 0))
     for (const key of ['ArrowRight', 'Escape']) await phone.keyboard.press(key)
     expect(await page.locator('body').evaluate(() => heard)).toEqual(['ArrowRight', 'Escape'])
@@ -145,7 +146,7 @@ test('the controller points, clicks the page and zooms, and touch outlasts it', 
 }) => {
   const site = await serve({
     '/': `<body style="margin:0;background:white">
-      <button onclick="document.body.style.background='lime'"
+      <button onclick="document.body.style.background='lime'; alert('Pressed')"
         style="position:fixed;left:70%;top:20%;width:10%;height:10%;background:blue;border:0"></button>`,
   })
   await createDeck(phone)
@@ -164,6 +165,8 @@ test('the controller points, clicks the page and zooms, and touch outlasts it', 
   await expectLaser(output, { x: 0.75, y: 0.25 })
   await phone.mouse.click(width * 0.75, height * 0.25)
   await expect.poll(() => colourOn(output)).toBe('lime')
+  // A page may speak only after a gesture, and the controller's click is one.
+  await expect(phone.getByText('Pressed')).toBeVisible()
 
   await phone.mouse.wheel(0, -2000)
   await expect(button(phone, 'Zoom 4.0×')).toBeVisible()

@@ -33,6 +33,10 @@ export function useBrowser(startUrl: string | null, startScroll: Point | null): 
   const [addressError, setAddressError] = useState<string | null>(null)
   const address = draft ?? page.location?.url ?? firstUrl ?? ''
 
+  const [titlesSeen] = useState(() => new Set<string>())
+  const title = page.location?.title
+  useEffect(() => void (title && titlesSeen.add(title)), [title, titlesSeen])
+
   const restoreScroll = useEffectEvent(async () => {
     if (!startScroll?.x && !startScroll?.y) return
     await page.loaded(PATIENCE_MS)
@@ -59,7 +63,13 @@ export function useBrowser(startUrl: string | null, startScroll: Point | null): 
     const { location, failure } = await page.loaded(PATIENCE_MS)
     const view = page.view.current
     if (!view) return null
-    const unseen = { url: location?.url ?? typed, title: '', scroll: null, snapshot: null }
+    const unseen = {
+      url: location?.url ?? typed,
+      title: '',
+      titlesSeen,
+      scroll: null,
+      snapshot: null,
+    }
     if (failure || !location || (location.loading && !location.title)) return unseen
     const snapshot = await takeSnapshot(view, viewport).catch(
       reportFailure('The slide has no picture of its page'),
@@ -67,6 +77,7 @@ export function useBrowser(startUrl: string | null, startScroll: Point | null): 
     return {
       url: location.url,
       title: location.title,
+      titlesSeen,
       scroll: view.scroll(),
       snapshot: snapshot ?? null,
     }

@@ -11,6 +11,6 @@ export function startMirror(connection: Connection): void {
   const boot: Boot = JSON.parse(connection.boot)
   watchRoots()
   watchCanvases()
-  if (boot.role === 'leader') lead(lineTo(connection))
+  if (boot.role === 'leader') lead(lineTo(connection), connection.noteGesture)
   if (boot.role === 'follower') follow(lineTo(connection), boot)
 }

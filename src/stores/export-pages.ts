@@ -4,6 +4,7 @@ import type { ExportPage } from '@/lib/export/document-html'
 import { placeSlide, toFrame } from '@/lib/geometry/placement'
 import { relativeTo } from '@/lib/geometry/rect'
 import { PAGE_SIDE } from '@/lib/pictures/plan'
+import { presetTools } from '@/lib/show/layers'
 import { media } from '@/platform/media'
 import { printer } from '@/platform/printer'
 import type { FitMode, ToolPreset } from '@/types/deck'
@@ -24,10 +25,8 @@ export async function picturePage(
   preset: ToolPreset | undefined,
   format: PageFormat,
 ): Promise<ExportPage> {
-  const placement = placeSlide(source.size, {
-    ...format,
-    crop: preset?.kind === 'crop' ? preset.rect : null,
-  })
+  const { crop, highlight: lit } = presetTools(preset)
+  const placement = placeSlide(source.size, { ...format, crop })
   const width = Math.ceil(format.width * placement.window.w)
   const picture = await loadPicture(source, { region: placement.visible, width })
 
@@ -43,7 +42,6 @@ export async function picturePage(
     await media.copyImage(picture.file, { target: file, maxSide, region })
   }
 
-  const highlight =
-    preset?.kind === 'highlight' ? { ...preset, rect: toFrame(placement, preset.rect) } : null
+  const highlight = lit && { ...lit, rect: toFrame(placement, lit.rect) }
   return { kind: 'picture', src: await printer.embed(file), box: placement.window, highlight }
 }

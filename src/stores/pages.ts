@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow'
 import { shownView, type LiveView } from '@/lib/mirror/decision'
 import { Relay, type Post, type RelayState } from '@/lib/mirror/relay'
 import type { RemoteKey } from '@/lib/mirror/wire'
+import { LOAD_LIMIT_MS } from '@/lib/web/failure'
 import type { PageFailure, PageLocation, WebSurfaceHandle } from '@/platform/web-view/types'
 import type { Point } from '@/types/geometry'
 
@@ -16,6 +17,8 @@ export interface PageStatus {
   canGoBack: boolean
   /** The presenter has gone on to another page. */
   leftAddress: boolean
+  /** Counts the moves from one page to another. */
+  moves: number
   /** A text field in the page has focus. */
   typing: boolean
   shown: 'live' | 'stream' | null
@@ -32,6 +35,7 @@ const UNLOADED: PageStatus = {
   failure: null,
   canGoBack: false,
   leftAddress: false,
+  moves: 0,
   typing: false,
   shown: null,
   live: null,
@@ -59,6 +63,7 @@ export class Page {
   private surface: WebSurfaceHandle | null = null
   /** Where the slide's address led, after any redirects. */
   private home = ''
+  private overdue: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly id: string) {}
 
@@ -79,6 +84,10 @@ export class Page {
 
   retry(): void {
     this.restart(pageStatus(this.id).leftAddress ? this.relay.state.decision.address : null)
+  }
+
+  focus(): void {
+    this.surface?.focus()
   }
 
   /** `point` is in fractions of the page's viewport. */
@@ -103,10 +112,19 @@ export class Page {
     if (pageStatus(this.id).retryAt) this.relay.happen({ type: 'touched' })
   }
 
-  noteLocation({ url, loading, canGoBack }: PageLocation): void {
-    if (!this.relay.state.decision.browsed && !pageStatus(this.id).retryAt) this.home = url
+  noteLocation({ url, loading, canGoBack, rewritten }: PageLocation): void {
+    const { address, browsed } = this.relay.state.decision
+    const { retryAt, leftAddress, moves, failure } = pageStatus(this.id)
+    const arriving = !browsed && !retryAt
+    if (arriving || (rewritten && !leftAddress)) this.home = url
+    const moved = url !== address && !arriving && !rewritten
+    this.set({
+      canGoBack,
+      leftAddress: url !== this.home,
+      moves: moves + Number(moved),
+      failure: moved && loading ? null : failure,
+    })
     this.relay.happen({ type: 'address', address: url, moving: loading })
-    this.set({ canGoBack, leftAddress: url !== this.home })
   }
 
   noteFailure(failure: PageFailure): void {
@@ -123,10 +141,25 @@ export class Page {
 
   private restart(retryAt: string | null): void {
     const attempt = pageStatus(this.id).attempt + 1
+    this.surface = null
+    this.relay.stop()
     this.set({ attempt, retryAt, failure: null, canGoBack: false, leftAddress: retryAt !== null })
   }
 
+  /** A document that is long in coming, as behind a script that never does, may still arrive. */
+  private watchLoad(loaded: boolean): void {
+    const { failure } = pageStatus(this.id)
+    if (this.surface && !loaded && !failure) {
+      this.overdue ??= setTimeout(() => this.set({ failure: 'slow' }), LOAD_LIMIT_MS)
+      return
+    }
+    clearTimeout(this.overdue)
+    this.overdue = undefined
+    if (loaded && failure === 'slow') this.set({ failure: null })
+  }
+
   private publish({ decision, leaderReady, typing, seed }: RelayState): void {
+    this.watchLoad(decision.loaded)
     const shown = shownView(decision)
     const known = pageStatus(this.id).live
     // Views are drawn from what a load began with, so its later verdicts need no render.

@@ -41,7 +41,7 @@ export function watchPages(report: (action: ShowAction) => void): void {
   usePages.subscribe((pages, earlier) => {
     for (const id of Object.keys({ ...earlier, ...pages })) {
       const [before, now] = [pageStatus(id, earlier), pageStatus(id, pages)]
-      if (now.leftAddress !== before.leftAddress) {
+      if (now.leftAddress !== before.leftAddress || now.moves > before.moves) {
         report({ action: 'pageMoved', id, strayed: now.leftAddress })
       }
       if (now.failure !== before.failure)

@@ -11,21 +11,28 @@ import { discardSnapshot, type Snapshot } from './snapshots'
 export interface ChosenPage {
   url: string
   title: string
+  /** Of every page that the Browser has shown on the way here. */
+  titlesSeen: ReadonlySet<string>
   /** Null, like the snapshot, for a page that is not showing. */
   scroll: Point | null
   snapshot: Snapshot | null
 }
 
+const nameOf = (url: string, title: string): string =>
+  clip(title.trim() || siteName(url), LIMITS.titleLength)
+
 function slideFields({ url, title, scroll, snapshot }: ChosenPage) {
-  const name = clip(title.trim() || siteName(url), LIMITS.titleLength)
   const picture = snapshot ?? { stillRef: null, thumbRef: null, size: null }
-  return { sourceRef: url, title: name, scroll, ...picture }
+  return { sourceRef: url, title: nameOf(url, title), scroll, ...picture }
 }
 
-/** A slide that stays on its address keeps its title, and whatever could not be read anew. */
+/** A slide keeps a title of the user's, and on its own address whatever could not be read anew. */
 function changes(slide: Slide, page: ChosenPage) {
-  if (page.url !== slide.sourceRef) return slideFields(page)
-  return { scroll: page.scroll ?? slide.scroll, ...page.snapshot }
+  if (page.url === slide.sourceRef) return { scroll: page.scroll ?? slide.scroll, ...page.snapshot }
+  const fromPage = ['', ...page.titlesSeen].some(
+    (seen) => nameOf(slide.sourceRef, seen) === slide.title,
+  )
+  return { ...slideFields(page), ...(slide.title && !fromPage && { title: slide.title }) }
 }
 
 /** Changes a slide, adds one at a placement, or with null starts a new presentation with it. */

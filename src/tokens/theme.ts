@@ -106,7 +106,6 @@ export const typefaces = {
 } as const
 
 export const typeStyles = {
-  title: { fontFamily: typefaces.medium, fontSize: 28, lineHeight: 32 },
   subtitle: { fontFamily: typefaces.medium, fontSize: 20, lineHeight: 24 },
   lead: { fontFamily: typefaces.medium, fontSize: 16, lineHeight: 20 },
   input: { fontFamily: typefaces.regular, fontSize: 16 },

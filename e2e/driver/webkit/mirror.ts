@@ -22,6 +22,7 @@ export interface WebKitMirror extends Record<Role, WebKitWindow> {
   /** Loads the leader, and then the follower if the relay asks for one. */
   present(url: string): Promise<void>
   mode(): 'live' | 'stream' | null
+  isTyping(): boolean
   /** Evaluates an expression with `document` as the one that the audience sees. Null if it throws. */
   readOutput<Value>(expression: string): Promise<Value | null>
   close(): Promise<void>
@@ -35,7 +36,7 @@ function scriptFor(boot: Boot, port: number): string {
   return `{
     document.currentScript?.remove()
     const inbox = (window.${PHONE_GLOBAL} = ${JSON.stringify(greeting)})
-    const socket = new WebSocket('ws://127.0.0.1:${port}/${boot.role}')
+    const socket = new WebSocket('ws://127.0.0.1:${port}/' + (window === top ? '${boot.role}' : 'frame'))
     const send = socket.send.bind(socket)
     const opened = new Promise((resolve) => (socket.onopen = resolve))
     socket.onmessage = ({ data }) => inbox.receive(data)
@@ -76,6 +77,7 @@ export async function openMirror(): Promise<WebKitMirror> {
     replica,
     injected: `<script src="${scripts.url}"></script>`,
     mode,
+    isTyping: () => relay.state.typing,
     async present(url) {
       await replica.load('data:text/html,<!doctype html><body style="margin: 0">')
       const script = scriptFor({ role: 'replica', offline: false }, port)

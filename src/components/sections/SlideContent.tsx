@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSlideProblem } from '@/components/features/deck/useSlideProblem'
 import { SlideStage } from '@/components/features/stage/SlideStage'
 import { useOutputAspect } from '@/hooks/useOutputAspect'
-import { entryPreset } from '@/lib/show/layers'
+import { entryPreset, presetTools } from '@/lib/show/layers'
 import { dialogs } from '@/platform/dialog'
 import { output, radius, space } from '@/tokens/theme'
 import type { Presentation, Slide } from '@/types/deck'
@@ -16,7 +16,6 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
   const focused = useIsFocused()
   const { pageId, problem } = useSlideProblem(slide)
   const aspectRatio = useOutputAspect(deck.outputFormat)
-  const preset = entryPreset(slide)
   return (
     <View style={styles.section}>
       <View
@@ -31,8 +30,7 @@ export function SlideContent({ slide, deck }: { slide: Slide; deck: Presentation
             aspect={aspectRatio}
             fitMode={deck.fitMode}
             size={{ width, height: width / aspectRatio }}
-            crop={preset?.kind === 'crop' ? preset.rect : null}
-            highlight={preset?.kind === 'highlight' ? preset : null}
+            {...presetTools(entryPreset(slide))}
           />
         )}
       </View>

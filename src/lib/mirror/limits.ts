@@ -5,7 +5,7 @@ export const MAX_MESSAGE_LENGTH = 16_000_000
 /** Parts of a stream in one message. */
 export const MAX_BATCH_PARTS = 100
 export const MESSAGES_PER_SECOND = 1000
-export const CHARACTERS_PER_SECOND = 12_000_000
+const CHARACTERS_PER_SECOND = 12_000_000
 /** After this many messages over its rate, a document is no longer heard on the desktop. */
 export const MAX_EXCESS_MESSAGES = 10_000
 

@@ -1,13 +1,7 @@
 // Carries one page's messages from its leader to the views that follow it, as the decision allows.
+import { decode } from '@/lib/decode'
 import { decide, shownView, UNDECIDED, type Decision, type Happening } from './decision'
-import {
-  decode,
-  fromFollower,
-  fromLeader,
-  fromReplica,
-  type LeaderSettings,
-  type ToLeader,
-} from './wire'
+import { fromFollower, fromLeader, fromReplica, type LeaderSettings, type ToLeader } from './wire'
 
 /** Hands a string to one frame of a view. The top frame is ''. */
 export type Post = (message: string, frame?: string) => void

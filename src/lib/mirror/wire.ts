@@ -150,12 +150,3 @@ export type Boot =
   | { role: 'leader' }
   | { role: 'follower'; seed: number; hasMedia: boolean }
   | { role: 'replica'; offline: boolean }
-
-/** Null for anything that is not JSON of that shape. */
-export function decode<Message>(schema: z.ZodMiniType<Message>, text: string): Message | null {
-  try {
-    return schema.parse(JSON.parse(text))
-  } catch {
-    return null
-  }
-}

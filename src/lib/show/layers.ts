@@ -39,14 +39,16 @@ export function entryPreset(slide: Slide): ToolPreset | undefined {
   return slide.presets.find((preset) => preset.id === slide.activePresetId)
 }
 
-/** With the preset on, if one is given. */
-export function makeLayer(id: string, content: Content, preset?: ToolPreset): Layer {
+/** What a preset does to its slide. */
+export function presetTools(preset?: ToolPreset): Pick<Layer, 'crop' | 'highlight'> {
   return {
-    id,
-    content,
     crop: preset?.kind === 'crop' ? preset.rect : null,
     highlight:
       preset?.kind === 'highlight' ? { rect: preset.rect, dimOpacity: preset.dimOpacity } : null,
-    zoom: null,
   }
+}
+
+/** With the preset on, if one is given. */
+export function makeLayer(id: string, content: Content, preset?: ToolPreset): Layer {
+  return { id, content, ...presetTools(preset), zoom: null }
 }

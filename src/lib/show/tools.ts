@@ -39,9 +39,10 @@ export function setZoom(show: Show, { scale, x, y }: Zoom): Show {
   return { ...show, zoom }
 }
 
-/** A page that leaves its address drops its tools, and gets its preset back on return. */
+/** Each move to another page drops the tools. A slide gets its preset back at its own address. */
 export function setStrayed(show: Show, id: string, isAway: boolean): Show {
-  if (!show.slides.some((slide) => slide.id === id && entryPreset(slide))) {
+  const hasPreset = show.slides.some((slide) => slide.id === id && entryPreset(slide))
+  if (!hasPreset || (isAway && show.strayed.includes(id))) {
     // Any new state renders the console, which holds up the new page on its way to the output.
     const hasTools = id === currentId(show) && (show.cropId || show.highlight || show.zoom)
     return hasTools ? { ...show, ...NO_TOOLS } : show

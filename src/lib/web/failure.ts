@@ -9,6 +9,9 @@ const REASONS = {
   hung: 'The page stopped responding.',
 } as const
 
+/** How long a site may take to answer. */
+export const LOAD_LIMIT_MS = 30_000
+
 export type PageFailure = keyof typeof REASONS
 
 export function describePageFailure(failure: PageFailure): string {

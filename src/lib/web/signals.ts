@@ -1,5 +1,6 @@
 // What a document may say to its view. A page can forge any of it, so each has a schema and limits.
 import * as z from 'zod/mini'
+import { decode } from '@/lib/decode'
 import { MAX_TEXT_LENGTH } from './wire'
 
 const MAX_URL_LENGTH = 100_000
@@ -33,14 +34,8 @@ const question = z.discriminatedUnion('type', [
 export type Signal = z.infer<typeof signal>
 export type Question = z.infer<typeof question>
 
-function read<T>(schema: z.ZodMiniType<T>, json: string): T | null {
-  if (json.length > MAX_WIRE_LENGTH) return null
-  try {
-    return schema.parse(JSON.parse(json))
-  } catch {
-    return null
-  }
-}
+const read = <T>(schema: z.ZodMiniType<T>, json: string): T | null =>
+  json.length > MAX_WIRE_LENGTH ? null : decode(schema, json)
 
 export const readSignal = (json: string): Signal | null => read(signal, json)
 export const readQuestion = (json: string): Question | null => read(question, json)

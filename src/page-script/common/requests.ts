@@ -8,7 +8,7 @@ export interface Call {
 
 const opened = new WeakMap<XMLHttpRequest, Call & { waits: boolean }>()
 
-export function callOf(method: string, address: unknown): Call {
+function callOf(method: string, address: unknown): Call {
   return { method: method.toUpperCase(), url: new URL(String(address), document.baseURI).href }
 }
 

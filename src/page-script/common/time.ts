@@ -5,6 +5,8 @@ export const { setTimeout, setInterval, clearTimeout, clearInterval, queueMicrot
 export const now = performance.now.bind(performance)
 
 const STYLE_WAIT_MS = 3000
+/** A venue's firewall may hold back a deferred script for minutes. */
+const SCRIPT_WAIT_MS = 5000
 /** Work rests this many times as long as it ran, so it takes at most a tenth of the time. */
 const REST_FACTOR = 9
 const MAX_REST_MS = 1000
@@ -49,7 +51,11 @@ export function loadingStyles(doc: Document): Promise<unknown>[] {
 
 /** Resolves once the document is parsed and styled, so that it can be painted whole. */
 export async function paintable(): Promise<void> {
-  if (document.readyState === 'loading') await nextEvent(document, 'DOMContentLoaded')
+  if (document.readyState === 'loading') {
+    const scripted = nextEvent(document, 'DOMContentLoaded')
+    await nextEvent(document, 'readystatechange')
+    await atMost(SCRIPT_WAIT_MS, [scripted])
+  }
   if (document.readyState === 'complete') return
   const styled = atMost(STYLE_WAIT_MS, loadingStyles(document))
   await Promise.race([styled, nextEvent(window, 'load')])

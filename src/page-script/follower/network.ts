@@ -1,4 +1,5 @@
 // Keeps the follower from repeating to a server anything that the presenter did.
+import { withoutFragment } from '@/lib/web/address'
 import { isFile } from '@/page-script/common/media'
 import { addPolicy } from '@/page-script/common/policy'
 import {
@@ -19,7 +20,7 @@ const SEAL = "default-src 'unsafe-inline' 'unsafe-eval' data: blob:; form-action
 function sealPolicy(): string {
   const files = findAll<HTMLVideoElement>('video')
     .filter(isFile)
-    .map(({ currentSrc }) => currentSrc.replace(/#.*/s, '').replace(/[;,]/g, encodeURIComponent))
+    .map(({ currentSrc }) => withoutFragment(currentSrc).replace(/[;,]/g, encodeURIComponent))
     // A policy ignores a query and takes a final slash for a whole folder, which would let others by.
     .filter((address) => !/\?|\/$/.test(address))
   return `${SEAL}; media-src data: blob: ${files.join(' ')}`

@@ -1,4 +1,5 @@
 // Lets the follower read the storage and cookies that it shares with the leader, and change none.
+import { parseCookie } from '@/lib/web/cookie'
 import { wrap } from '@/page-script/common/wrap'
 
 /** A copy taken now, since a replayed click must not see what the leader's click just stored. */
@@ -40,8 +41,8 @@ function keepCookiesPrivate(): void {
       return pairs.filter(Boolean).join('; ')
     },
     set(line: string) {
-      const expires = Date.parse(/;\s*expires=([^;]*)/i.exec(line)?.[1] ?? '')
-      const removed = /;\s*max-age=(0|-)/i.test(line) || expires < Date.now()
+      const expires = parseCookie(line, Date.now())?.expirationDate ?? Infinity
+      const removed = expires * 1000 <= Date.now()
       own.set(nameOf(line), removed ? null : line.split(';')[0]!.trim())
     },
   })

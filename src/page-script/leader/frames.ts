@@ -5,18 +5,25 @@ import type { Leader } from './types'
 
 const KEY = 'webPresentationFrame'
 
-type Note = { arrived: true } | { settings: LeaderSettings } | { slot: string }
+type Note =
+  { arrived: true } | { settings: LeaderSettings } | { slot: string } | { typing: boolean }
 
 export interface Frames {
   tellChildren(): void
   /** Names the place in the stream where a frame of another origin is to draw. */
   giveSlot(child: Window, slot: string): void
   onSlot(listener: (slot: string) => void): void
+  /** On a phone only the top document reaches the app, so word of a focused field goes up. */
+  tellTyping(typing: boolean): void
+  onTyping(listener: () => void): void
+  isTypingIn(frame: Element | null): boolean
 }
 
 export function linkFrames(leader: Leader, apply: (settings: LeaderSettings) => void): Frames {
   const children = new Set<Window>()
   const slots = new WeakMap<Window, string>()
+  const typing = new WeakMap<Window, boolean>()
+  let onTyping: (() => void) | undefined
   let onSlot: ((slot: string) => void) | undefined
   const tell = (other: Window, note: Note): void => other.postMessage({ [KEY]: note }, '*')
 
@@ -29,6 +36,9 @@ export function linkFrames(leader: Leader, apply: (settings: LeaderSettings) => 
       children.add(sender)
       tell(sender, { settings: leader.settings })
       if (slots.has(sender)) tell(sender, { slot: slots.get(sender)! })
+    } else if ('typing' in note) {
+      typing.set(sender, note.typing === true)
+      onTyping?.()
     } else if (leader.nested && 'slot' in note) {
       onSlot?.(note.slot)
     } else if (leader.nested && 'settings' in note && sender === parent) {
@@ -55,5 +65,9 @@ export function linkFrames(leader: Leader, apply: (settings: LeaderSettings) => 
       tell(child, { slot })
     },
     onSlot: (listener) => void (onSlot = listener),
+    tellTyping: (now) => tell(parent, { typing: now }),
+    onTyping: (listener) => void (onTyping = listener),
+    isTypingIn: (frame) =>
+      typing.get((frame as HTMLIFrameElement | null)?.contentWindow ?? window) === true,
   }
 }

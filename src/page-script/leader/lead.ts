@@ -13,7 +13,7 @@ import { watchSecrets } from './secrets'
 import { keepSilence } from './silence'
 import type { Leader } from './types'
 
-export function lead(line: Line<FromLeader, ToLeader>): void {
+export function lead(line: Line<FromLeader, ToLeader>, noteGesture: () => void): void {
   const listeners: [keyof LeaderSettings, () => void][] = []
   let onBriefed: () => void
   const leader: Leader = {
@@ -41,14 +41,16 @@ export function lead(line: Line<FromLeader, ToLeader>): void {
   const check = reportChecks(leader, ready)
   captureInput(leader, check)
   streamDocument(leader, frames, ready, check)
-  const act = actRemotely(leader)
+  const act = actRemotely(leader, frames)
   if (line.nested) return
 
   const seed = newSeed()
   seedRandom(seed)
-  line.onReceive((message) =>
-    message.type === 'settings' ? apply(message.settings) : act(message),
-  )
+  line.onReceive((message) => {
+    if (message.type === 'settings') return apply(message.settings)
+    noteGesture()
+    act(message)
+  })
   const hello = { type: 'hello', seed } as const
   line.send(hello)
   void ready.then(() => line.send({ type: 'ready' }))

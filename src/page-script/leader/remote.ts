@@ -5,6 +5,7 @@ import { fireEvent } from '@/page-script/common/events'
 import { takesText, type Field } from '@/page-script/common/fields'
 import { focusedElement, listen, type Root } from '@/page-script/common/roots'
 import { paced, setInterval } from '@/page-script/common/time'
+import type { Frames } from './frames'
 import type { Leader } from './types'
 
 const KEY_CODES: Record<RemoteKey, number> = { Enter: 13, Backspace: 8 }
@@ -59,14 +60,20 @@ function press(target: Element, key: RemoteKey): void {
 }
 
 /** Gives the function that carries out the app's commands. */
-export function actRemotely(leader: Leader): (command: ToLeader) => void {
+export function actRemotely(leader: Leader, frames: Frames): (command: ToLeader) => void {
   let tapped = false
   let typing = false
   // A field that only has the page's focus takes no keys while the app has the window's.
   const reportFocus = paced(() => {
-    const now = takesText(focusedElement()) && (document.hasFocus() || tapped)
-    if (now !== typing) leader.send({ type: 'typing', typing: (typing = now) })
+    const focused = focusedElement()
+    const now =
+      (takesText(focused) || frames.isTypingIn(focused)) && (document.hasFocus() || tapped)
+    if (now === typing) return
+    typing = now
+    if (leader.nested) frames.tellTyping(typing)
+    else leader.send({ type: 'typing', typing })
   })
+  frames.onTyping(reportFocus)
   listen(['focusin', 'focusout'], reportFocus)
   setInterval(reportFocus, FOCUS_POLL_MS)
   leader.on('active', () => {

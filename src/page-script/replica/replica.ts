@@ -1,8 +1,8 @@
 // Draws each streamed document in its slot, and swaps in a new one only once it is whole.
+import { decode } from '@/lib/decode'
 import { EventType } from 'rrweb'
 import { MAX_BATCH_PARTS } from '@/lib/mirror/limits'
 import {
-  decode,
   streamPart,
   type Boot,
   type FromReplica,

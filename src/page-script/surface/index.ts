@@ -44,5 +44,6 @@ export function connect(): Connection | null {
     nested: transport.nested,
     send: (message) => transport.write(CARRIED + message),
     onReceive: (listener) => void receivers.push(listener),
+    noteGesture: gestures.renew,
   }
 }

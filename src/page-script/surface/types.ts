@@ -9,6 +9,8 @@ export interface Connection {
   nested: boolean
   send(message: string): void
   onReceive(listener: (message: string) => void): void
+  /** Counts what the app is about to do in the page as the presenter's own tap or key. */
+  noteGesture(): void
 }
 
 /** What differs between a phone's web view and a desktop frame. */

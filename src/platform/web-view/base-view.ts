@@ -1,12 +1,9 @@
 // What a view does on every target: it reports where it is, and gives up on a load or a page.
-import type { PageFailure } from '@/lib/web/failure'
+import { LOAD_LIMIT_MS, type PageFailure } from '@/lib/web/failure'
 import type { Signal } from '@/lib/web/signals'
 import type { Point } from '@/types/geometry'
 import { PageLink } from './page-link'
 import type { PageLocation, PageNotice, WebSurfaceProps } from './types'
-
-/** How long a site may take to start answering. */
-const LOAD_LIMIT_MS = 30_000
 
 export abstract class BaseView {
   protected readonly boot: string
@@ -80,7 +77,8 @@ export abstract class BaseView {
   }
 
   protected report(change: Partial<PageLocation> = {}): void {
-    this.location = { ...this.location, ...change }
+    const moved = change.url !== undefined && change.url !== this.location.url
+    this.location = { ...this.location, ...change, rewritten: moved && change.rewritten }
     const json = JSON.stringify(this.location)
     if (json === this.reported) return
     this.reported = json

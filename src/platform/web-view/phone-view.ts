@@ -39,6 +39,7 @@ export class PhoneView extends BaseView implements WebSurfaceHandle {
   attachWrapper = (wrapper: HostInstance | null): void => void (this.wrapper = wrapper)
 
   scroll = (): Point => this.position
+  focus = (): void => this.native?.requestFocus()
   forward = (): void => this.native?.goForward()
 
   back = (): void => {
@@ -55,7 +56,7 @@ export class PhoneView extends BaseView implements WebSurfaceHandle {
     // A view that is on the page already would only scroll, or do nothing.
     if (withoutFragment(uri) === withoutFragment(this.location.url)) this.close()
     this.expect()
-    this.report({ url: uri, loading: true })
+    this.report({ url: uri, title: '', loading: true })
     if (!this.script && !isWebAddress(uri)) return this.fail('load')
     this.mounting.setState(({ key, loads }) => ({ key: key ?? loads, uri, loads: loads + 1 }))
   }

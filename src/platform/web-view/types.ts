@@ -10,6 +10,8 @@ export interface PageLocation {
   loading: boolean
   canGoBack: boolean
   canGoForward: boolean
+  /** The page has just put this address in place of its own, as a map does. Phones cannot tell. */
+  rewritten?: boolean
 }
 
 /** A page's `confirm` or `prompt`. The page waits for the answer; the app does not. */
@@ -32,6 +34,8 @@ export interface WebSurfaceHandle {
   back(): void
   forward(): void
   reload(): void
+  /** Gives the page the keys. */
+  focus(): void
   /** Where the top document is scrolled to. */
   scroll(): Point
   /** Scrolls the loaded page there, and waits a few seconds at most for it to be drawn. */

@@ -32,7 +32,10 @@ export function PageControls({ show, pageId }: { show: Show; pageId: string }): 
         label="Keys to page"
         icon="move"
         on={keysToPage}
-        onPress={() => useConsole.setState({ keysToPage: !keysToPage })}
+        onPress={() => {
+          useConsole.setState({ keysToPage: !keysToPage })
+          if (!keysToPage) page(pageId).focus()
+        }}
       />
       <ToolButton
         tile

@@ -1,9 +1,10 @@
 // A live web page on a stage. It is laid out at one size everywhere; only its scale differs.
 import { useLayoutEffect, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { LivePage } from '@/components/features/web/LivePage'
 import { MAX_VIEW_SCALE, webViewport } from '@/lib/geometry/frame'
 import { pageStatus, usePages } from '@/stores/pages'
+import { Placeholder } from './Placeholder'
 import type { ContentProps } from './types'
 
 export function PageContent(props: ContentProps & { aspect: number }): ReactElement {
@@ -30,6 +31,12 @@ export function PageContent(props: ContentProps & { aspect: number }): ReactElem
         address && <LivePage {...shared} view="leader" {...address} />
       ) : (
         <LivePage {...shared} view={role.pageView} />
+      )}
+      {/* A page that starts afresh is still in sight, and its new view is white at first. */}
+      {role.pageView === 'leader' && status === 'loading' && (
+        <View style={StyleSheet.absoluteFill}>
+          <Placeholder size={{ width: viewport.width * scale, height: viewport.height * scale }} />
+        </View>
       )}
     </View>
   )

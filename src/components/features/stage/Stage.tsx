@@ -42,7 +42,8 @@ export function Stage({ state, size, role, seeThroughBlank, overlay }: Props): R
     })
   }, [])
 
-  const { onReport } = role
+  // The presenter's copy of a slide must not take the audience's down with it.
+  const onReport = role.isLive ? role.onReport : undefined
   // A page reports for itself, and may be loading again before this effect has run.
   const hasFailed = current.content.kind !== 'page' && statuses.get(current.id) === 'failed'
   useEffect(() => {

@@ -41,6 +41,8 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
   abstract failed(url: string, error: string): void
   abstract loaded(): void
 
+  focus = (): void => this.frame?.element.focus({ preventScroll: true })
+
   capture = async (target: string): Promise<void> => {
     if (!this.frame || !this.id) throw new Error('The page is not showing.')
     const picture = await captureFrame(this.frame.element, this.id.tabId, this.props.viewport)
@@ -81,7 +83,7 @@ export abstract class FrameHost extends BaseView implements FrameOwner {
     this.dialogs.cancel()
     this.crossing.end()
     this.expect()
-    this.report({ url, loading: true })
+    this.report({ url, title: '', loading: true })
     if (!this.script && !isWebAddress(url)) return this.fail('load')
     if (this.frame) return this.frame.element.contentWindow?.location.replace(url)
 

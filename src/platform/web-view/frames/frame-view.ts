@@ -43,14 +43,16 @@ export class FrameView extends FrameHost implements WebSurfaceHandle {
   }
 
   private record(push: boolean, url: string, madeBy: trail.HistoryEntry['madeBy']): void {
+    const rewritten = !push && !!madeBy && madeBy.document === this.entry.madeBy?.document
     this.history = push
       ? trail.pushEntry(this.history, trail.newEntry(url, madeBy))
       : trail.amendEntry(this.history, { url, madeBy })
-    this.reportEntry()
+    this.reportEntry(rewritten)
   }
 
-  private reportEntry(): void {
+  private reportEntry(rewritten = false): void {
     this.report({
+      rewritten,
       url: this.entry.url,
       canGoBack: !!trail.traverse(this.history, -1),
       canGoForward: !!trail.traverse(this.history, 1),
