@@ -72,7 +72,8 @@ export class Relay {
     this.update({})
   }
 
-  hearReplica(text: string, post: Post, use: 'output' | 'preview'): void {
+  /** True when it has just painted a document. */
+  hearReplica(text: string, post: Post, use: 'output' | 'preview'): boolean {
     const message = decode(fromReplica, text)
     if (message?.type === 'hello') {
       this.replicas.set(post, use)
@@ -83,6 +84,7 @@ export class Relay {
     } else if (message && use === 'output' && this.state.leaderReady) {
       this.happen({ type: 'stream', painted: true })
     }
+    return message?.type === 'painted'
   }
 
   hearFollower(text: string, frame: string): void {

@@ -1,6 +1,8 @@
 // A view that draws the leader's streamed document and runs none of the page's scripts.
 import { useLayoutEffect, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 import type { Boot } from '@/lib/mirror/wire'
+import { standby } from '@/platform/standby'
 import { WebSurface } from '@/platform/web-view'
 import { page } from '@/stores/pages'
 import type { Size } from '@/types/geometry'
@@ -17,23 +19,27 @@ export function ReplicaView(props: PageViewProps & { use: 'output' | 'preview' }
   const { pageId, viewport, scale, use } = props
   const { relay } = page(pageId)
   const [failures, setFailures] = useState(0)
-  const { surface, post, onMessage } = useBridge((text, _frame, reply) =>
-    relay.hearReplica(text, reply, use),
-  )
+  // An empty view is white. The stage keeps the output's out of sight, but not the preview's.
+  const [hidden, setHidden] = useState(use === 'preview')
+  const { surface, post, onMessage } = useBridge((text, _frame, reply) => {
+    if (relay.hearReplica(text, reply, use)) setHidden(false)
+  })
   useLayoutEffect(() => () => relay.removeReplica(post), [relay, post, failures])
 
   return (
-    <WebSurface
-      key={failures}
-      ref={surface}
-      source={{ script: 'replica' }}
-      viewport={viewport}
-      scale={scale}
-      boot={JSON.stringify({ role: 'replica', offline: use === 'preview' } satisfies Boot)}
-      interactive={false}
-      follower
-      onMessage={onMessage}
-      onFailure={() => setFailures(failures + 1)}
-    />
+    <View collapsable={false} style={hidden && standby.waiting}>
+      <WebSurface
+        key={failures}
+        ref={surface}
+        source={{ script: 'replica' }}
+        viewport={viewport}
+        scale={scale}
+        boot={JSON.stringify({ role: 'replica', offline: use === 'preview' } satisfies Boot)}
+        interactive={false}
+        follower
+        onMessage={onMessage}
+        onFailure={() => setFailures(failures + 1)}
+      />
+    </View>
   )
 }
