@@ -3,6 +3,7 @@ import { finishImports, importFile, startImport } from './driver/import'
 import { makeImage, makeTurnedPhoto, makeVideo } from './driver/make-media'
 import { temporaryFile } from './driver/make-pdf'
 import { colourOn, COLOURS, plugDisplay } from './driver/output'
+import { readDeck } from './driver/read-deck'
 import { present } from './driver/show'
 import { expect, test } from './fixtures'
 
@@ -36,6 +37,21 @@ test('photos come in together, in order and upright, however large', async ({ ap
   await expect.poll(look).toEqual(['lime', 'lime', 'lime'])
   await phone.keyboard.press('ArrowLeft')
   await expect.poll(look).toEqual(['red', 'blue', 'black'])
+})
+
+test('many photos keep their order though a later one is ready first', async ({
+  app: { phone },
+}) => {
+  const names = [...'abcdefg']
+  const photos = names.map((name, index) =>
+    makeImage(temporaryFile(`${name}.png`, ''), COLOURS.red, {
+      width: index % 3 ? 16 : 4200,
+      height: index % 3 ? 9 : 1000,
+    }),
+  )
+  await createDeck(phone)
+  expect(await importFile(phone, photos)).toBeNull()
+  expect((await readDeck(phone)).map(({ title }) => title)).toEqual(names)
 })
 
 test('a file that cannot be shown is refused by name, and spoils no other', async ({

@@ -1,25 +1,22 @@
 // Pictures on the desktop.
-import { JPEG_QUALITY } from '@/lib/pictures/plan'
 import { files } from '@/platform/files'
 import { readBlob, writeBlob } from '@/platform/files/opfs'
 import type { Size } from '@/types/geometry'
-import { pixelBox } from './pixel-box'
+import type { CopyReply, CopyRequest } from './picture-copy.entry'
 import type { Media, PictureCopy } from './types'
 
-async function save(source: ImageBitmapSource, natural: Size, copy: PictureCopy): Promise<Size> {
-  const scale = Math.min(1, copy.maxSide / Math.max(natural.width, natural.height))
-  const bitmap = await createImageBitmap(source, {
-    resizeWidth: Math.max(1, Math.round(natural.width * scale)),
-    resizeHeight: Math.max(1, Math.round(natural.height * scale)),
-    resizeQuality: 'high',
+/** Each picture has a worker of its own, whose end gives the memory back. */
+async function save(source: Blob | ImageBitmap, natural: Size, copy: PictureCopy): Promise<Size> {
+  const worker = new Worker('/scripts/picture-copy.js')
+  const reply = await new Promise<CopyReply>((resolve) => {
+    worker.onmessage = ({ data }: MessageEvent<CopyReply>) => resolve(data)
+    worker.onerror = () => resolve(null)
+    worker.postMessage({ ...copy, source, natural } satisfies CopyRequest)
   })
-  const { x, y, width, height } = pixelBox(bitmap, copy.region)
-  const canvas = new OffscreenCanvas(width, height)
-  canvas.getContext('2d')?.drawImage(bitmap, -x, -y)
-  bitmap.close()
-  const type = copy.target.endsWith('.png') ? 'image/png' : 'image/jpeg'
-  await writeBlob(copy.target, await canvas.convertToBlob({ type, quality: JPEG_QUALITY }))
-  return { width, height }
+  worker.terminate()
+  if (!reply) throw new Error('The picture could not be read')
+  await writeBlob(copy.target, new Blob([reply.bytes]))
+  return reply.size
 }
 
 async function load(
@@ -55,7 +52,8 @@ export const media: Media = {
       // With a codec that Chromium lacks, the sound still loads.
       if (video.videoWidth === 0) throw new Error('The video has no picture')
       await framed
-      return await save(video, { width: video.videoWidth, height: video.videoHeight }, copy)
+      const size = { width: video.videoWidth, height: video.videoHeight }
+      return await save(await createImageBitmap(video), size, copy)
     } finally {
       video.removeAttribute('src')
       video.load()

@@ -9,7 +9,7 @@ import { importDeck } from './deck'
 import { importImage, importVideo } from './media'
 import { importPdf } from './pdf'
 import { replacePdfOf } from './pdf-replace'
-import { queueImports } from './queue'
+import { MOST_AT_ONCE, queueImports } from './queue'
 import type { Importer } from './types'
 
 export type SlideFileKind = 'pdf' | 'deck' | 'image' | 'video'
@@ -25,9 +25,10 @@ export function addFiles(kind: SlideFileKind, placement: Placement): void {
   // The engines start while the user is still choosing.
   if (kind === 'pdf') documents.warm()
   if (kind === 'pdf' && !documents.takesEveryCore) warmTool('pdf-reader')
+  const atOnce = kind === 'image' ? MOST_AT_ONCE : 1
   picker
     .pick(kind, { multiple: true })
-    .then((picked) => queueImports(picked, IMPORTERS[kind], placement))
+    .then((picked) => queueImports(picked, IMPORTERS[kind], placement, atOnce))
     .catch(reportFailure('The files could not be opened'))
 }
 

@@ -20,8 +20,8 @@ export interface Destination {
 
 export interface PreparedJob {
   card: ImportJob
-  /** Waits for `turn`, and resolves when the next file may start. It never rejects. */
-  run(turn: Promise<void>): Promise<void>
+  /** Begins after `start`, writes after `turn`, and resolves to pass the turn on. It never rejects. */
+  run(start: Promise<void> | undefined, turn: Promise<void> | undefined): Promise<void>
 }
 
 const KEPT = 'The import was not cancelled, because you have already edited its slides.'
@@ -38,6 +38,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   const sentences: string[] = []
   let addedIds: string[] = []
   let hasCommitted = false
+  let turn: Promise<void> | undefined
   let passTurn = (): void => {}
 
   async function cancel(): Promise<void> {
@@ -51,7 +52,13 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
     if (signal.aborted) throw new Error('The import was cancelled.')
   }
 
+  async function waitFor(moment: Promise<void> | undefined): Promise<void> {
+    await Promise.race([moment, aborted])
+    stopIfCancelled()
+  }
+
   async function write<Result>(change: (tables: Tables) => Promise<Result>): Promise<Result> {
+    await task.awaitTurn()
     const result = await repository.transaction(async (tables) => {
       if (!(await tables.presentations.get(presentationId))) abort.abort()
       stopIfCancelled()
@@ -65,6 +72,7 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   const task: ImportTask = {
     presentationId,
     signal,
+    awaitTurn: () => waitFor(turn),
 
     progress(label, share = 0) {
       stopIfCancelled()
@@ -122,10 +130,9 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
     notify: (text) => void sentences.push(text),
   }
 
-  async function work(turn: Promise<void>): Promise<ImportNotice['tone'] | null> {
+  async function work(start: Promise<void> | undefined): Promise<ImportNotice['tone'] | null> {
     try {
-      await Promise.race([turn, aborted])
-      stopIfCancelled()
+      await waitFor(start)
       await importer(file, task)
     } catch (error) {
       if (!signal.aborted) throw error
@@ -142,8 +149,8 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
     await removeStoredFiles(madeFiles.filter((path) => !used.has(path)))
   }
 
-  async function finish(turn: Promise<void>): Promise<void> {
-    const tone = await work(turn).catch((error: unknown) => {
+  async function finish(start: Promise<void> | undefined): Promise<void> {
+    const tone = await work(start).catch((error: unknown) => {
       // What was said of slides that never arrived is not true.
       if (!hasCommitted) sentences.length = 0
       sentences.push(describeError(error))
@@ -157,9 +164,10 @@ export function prepareJob(file: PickedFile, importer: Importer, to: Destination
   const progress = { label: 'Waiting…', share: 0 }
   return {
     card: { id, presentationId, fileName: file.name, progress, question: null, cancel },
-    async run(turn) {
+    async run(start, ownTurn) {
+      turn = ownTurn
       const passed = new Promise<void>((resolve) => (passTurn = resolve))
-      await Promise.all([turn, Promise.race([passed, finish(turn)])])
+      await Promise.all([turn, Promise.race([passed, finish(start)])])
     },
   }
 }

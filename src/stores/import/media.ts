@@ -9,6 +9,8 @@ import type { Importer } from './types'
 
 /** Twice the width of a full HD output, so that a crop still has pixels to show. */
 const KEPT_SIDE = 4096
+/** An image of more pixels takes so much memory that it is not decoded beside another such. */
+const HUGE_PIXELS = 25e6
 const DECODE_LIMIT_MS = 30_000
 
 const badImage = refuseWith(
@@ -33,6 +35,7 @@ export const importImage: Importer = async (file, task) => {
   if (size.width * size.height > LIMITS.imageMegapixels * 1e6) {
     throw new Error(`This image is over ${LIMITS.imageMegapixels} megapixels. Scale it down first.`)
   }
+  if (size.width * size.height > HUGE_PIXELS) await task.awaitTurn()
   if (Math.max(size.width, size.height) > KEPT_SIDE) {
     const target = task.newFile(copyExtension(sourceRef))
     size = await media.copyImage(sourceRef, { target, maxSide: KEPT_SIDE }).catch(badImage)

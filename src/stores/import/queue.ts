@@ -5,18 +5,24 @@ import { prepareJob } from './job'
 import { addJobs } from './state'
 import type { Importer } from './types'
 
-/** For each deck, when its next file may start. */
-const turns = new Map<string, Promise<void>>()
+/** This many images are prepared at once, and one file of any other kind. */
+export const MOST_AT_ONCE = 4
+
+/** For each deck, when each of its latest files passes the turn on. */
+const turns = new Map<string, Promise<void>[]>()
 
 export function queueImports(
   picked: readonly PickedFile[],
   importer: Importer,
   { presentationId, afterSlideId }: Placement,
+  atOnce = 1,
 ): void {
   const destination = { presentationId, anchors: afterSlideId ? [afterSlideId] : [] }
   const jobs = picked.map((file) => prepareJob(file, importer, destination))
   addJobs(jobs.map((job) => job.card))
   for (const job of jobs) {
-    turns.set(presentationId, job.run(turns.get(presentationId) ?? Promise.resolve()))
+    const before = turns.get(presentationId) ?? []
+    const passed = job.run(before.at(-atOnce), before.at(-1))
+    turns.set(presentationId, [...before, passed].slice(-MOST_AT_ONCE))
   }
 }

@@ -43,7 +43,12 @@ export interface ImportNotice {
   tone: 'info' | 'error'
 }
 
-export const useImports = create<{ jobs: ImportJob[]; notices: ImportNotice[] }>(() => ({
+export interface Imports {
+  jobs: ImportJob[]
+  notices: ImportNotice[]
+}
+
+export const useImports = create<Imports>(() => ({
   jobs: [],
   notices: [],
 }))

@@ -11,6 +11,8 @@ export interface ImportTask {
   presentationId: string
   /** Aborts on Cancel. */
   signal: AbortSignal
+  /** Resolves when the files before this one are in. Adding slides waits for that by itself. */
+  awaitTurn(): Promise<void>
   /** `share` is from 0 to 1. */
   progress(label: string, share?: number): void
   /** A new path in app storage. The file is removed at the end unless a slide refers to it. */

@@ -1,8 +1,9 @@
 // A deck's running imports, the question that one of them asks, and the messages that they left.
 import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { cancelImports, useImports, type ImportJob } from '@/stores/import/state'
+import { useImportPace } from '@/hooks/useImportPace'
+import { cancelImports, useImports, type ImportJob, type Imports } from '@/stores/import/state'
 import { space } from '@/tokens/theme'
 import { JobCard, NoticeCard, QueueCard } from './ImportCards'
 import { PasswordSheet } from './PasswordSheet'
@@ -16,8 +17,15 @@ export function ImportStatus({ presentationId }: { presentationId: string }): Re
   return useIsFocused() ? <Status presentationId={presentationId} /> : null
 }
 
-function Status({ presentationId }: { presentationId: string }): ReactElement | null {
-  const all = useImports()
+function Status({ presentationId }: { presentationId: string }): ReactElement {
+  return <Cards presentationId={presentationId} all={useImportPace(useImports())} />
+}
+
+const Cards = memo(function Cards(props: {
+  presentationId: string
+  all: Imports
+}): ReactElement | null {
+  const { presentationId, all } = props
   const jobs = all.jobs.filter((job) => job.presentationId === presentationId)
   const notices = all.notices.filter((notice) => notice.presentationId === presentationId)
   const asking = jobs.find((job) => job.question)
@@ -39,7 +47,7 @@ function Status({ presentationId }: { presentationId: string }): ReactElement | 
       {asking && <QuestionSheet key={asking.id} job={asking} />}
     </ScrollView>
   )
-}
+})
 
 function QuestionSheet({ job }: { job: ImportJob }): ReactElement | null {
   const { question } = job
